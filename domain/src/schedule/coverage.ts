@@ -1,0 +1,95 @@
+import type { CalendarDate, ClockTime } from '../calendar/dates';
+import { overlaps, type Span, spanOfRecord } from '../calendar/span';
+import { localTime } from '../calendar/zone';
+import { sumOf } from '../lists/sum-of';
+import type { Slot } from './slots';
+import { type ShiftTimes, timesOf } from './timing';
+
+/**
+ * The drivers whose scheduled shifts have exactly these times. Nobody in it is on time off, because
+ * approval cancels the shifts and the rulebook refuses new ones.
+ */
+export interface Crew extends Span {
+  driverUids: string[];
+}
+
+/** A stretch of a slot with fewer than the minimum on duty at once. */
+export interface Gap {
+  start: string;
+  end: string;
+  startTime: ClockTime;
+  endTime: ClockTime;
+}
+
+export interface SlotCoverage extends ShiftTimes {
+  ruleId: string;
+  ruleName: string;
+  /** Distinct drivers with a shift that overlaps the slot. */
+  covered: number;
+  minDrivers: number;
+  short: boolean;
+  gaps: Gap[];
+}
+
+export interface SlotKey {
+  ruleId: string;
+  date: CalendarDate;
+}
+
+export function crewOf(shift: { driverUid: string; start: string; end: string }): Crew {
+  return { ...spanOfRecord(shift), driverUids: [shift.driverUid] };
+}
+
+function stretchesBelowMinimum({ when, rule }: Slot, crews: Crew[]): Span[] {
+  const edges = crews.flatMap((crew) => [crew.start, crew.end]);
+  const changes = [...new Set(edges)].filter((edge) => edge > when.start && edge < when.end);
+
+  const stretches: Span[] = [];
+  let start = when.start;
+  for (const end of [...changes.sort((a, b) => a - b), when.end]) {
+    const stretch = { start, end };
+    const onDuty = sumOf(crews, (crew) => (overlaps(crew, stretch) ? crew.driverUids.length : 0));
+    if (onDuty < rule.minDrivers) {
+      const previous = stretches.at(-1);
+      if (previous?.end === start) previous.end = end;
+      else stretches.push(stretch);
+    }
+    start = end;
+  }
+  return stretches;
+}
+
+export function coverageOf(slot: Slot, allCrews: Crew[], timezone: string): SlotCoverage {
+  const crews = allCrews.filter((crew) => overlaps(crew, slot.when));
+  const covered = new Set(crews.flatMap((crew) => crew.driverUids)).size;
+  return {
+    ...timesOf(slot.when),
+    ruleId: slot.rule.id,
+    ruleName: slot.rule.name,
+    covered,
+    minDrivers: slot.rule.minDrivers,
+    short: covered < slot.rule.minDrivers,
+    gaps: stretchesBelowMinimum(slot, crews).map(({ start, end }) => ({
+      start: new Date(start).toISOString(),
+      end: new Date(end).toISOString(),
+      startTime: localTime(start, timezone),
+      endTime: localTime(end, timezone),
+    })),
+  };
+}
+
+export type Health = 'short' | 'gap' | 'healthy';
+
+export function healthOf(slot: SlotCoverage): Health {
+  if (slot.short) return 'short';
+  return slot.gaps.length > 0 ? 'gap' : 'healthy';
+}
+
+const WORST_FIRST: Health[] = ['short', 'gap', 'healthy'];
+
+/** The slot that a day's badge shows. */
+export function worstSlot<Item extends SlotCoverage>(slots: readonly Item[]): Item | undefined {
+  const rank = (slot: Item): number => WORST_FIRST.indexOf(healthOf(slot));
+  const spare = (slot: Item): number => slot.covered - slot.minDrivers;
+  return [...slots].sort((a, b) => rank(a) - rank(b) || spare(a) - spare(b))[0];
+}

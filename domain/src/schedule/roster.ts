@@ -1,0 +1,193 @@
+import type { CalendarDate } from '../calendar/dates';
+import { spanOfRecord } from '../calendar/span';
+import type { Vehicle } from '../fleet/vehicle';
+import type { Member } from '../team/member';
+import type { Absence } from '../time-off/absence';
+import type { Shift } from './shift';
+import { closestSlot, type Slot } from './slots';
+import { type Timing, timingOfSpan } from './timing';
+
+/** A shift, saved or only proposed, as the rulebook sees it. */
+export interface Duty {
+  driverUid: string;
+  vehicleId: string | null;
+  ruleId: string | null;
+  when: Timing;
+}
+
+type DriverFacts = Pick<
+  Member,
+  | 'uid'
+  | 'displayName'
+  | 'phone'
+  | 'active'
+  | 'maxHoursPerWeek'
+  | 'unavailableWeekdays'
+  | 'usualVehicleId'
+>;
+type VehicleFacts = Pick<Vehicle, 'id' | 'unitNumber' | 'status'>;
+type ShiftFacts = Pick<Shift, 'id' | 'driverUid' | 'vehicleId' | 'ruleId' | 'start' | 'end'>;
+
+export interface RosterDriver extends DriverFacts {
+  absences: Absence[];
+  duties: Duty[];
+  minutesByWeek: Map<CalendarDate, number>;
+}
+
+export interface RosterVehicle extends VehicleFacts {
+  duties: Duty[];
+}
+
+export interface RosterFacts {
+  timezone: string;
+  minRestHours: number;
+  slots: Slot[];
+  /** The drivers and vehicles that will be asked about. The shifts of others only take seats. */
+  drivers: DriverFacts[];
+  vehicles: VehicleFacts[];
+  /** Scheduled shifts only. */
+  shifts: ShiftFacts[];
+  absences: Absence[];
+}
+
+function removeFrom<Item>(list: Item[], item: Item): void {
+  list.splice(list.indexOf(item), 1);
+}
+
+/** Who works when, in which seat and with which vehicle: everything the rulebook looks at. */
+export class Roster {
+  readonly timezone: string;
+  readonly minRestHours: number;
+  readonly slots: Slot[];
+  readonly drivers = new Map<string, RosterDriver>();
+  readonly vehicles = new Map<string, RosterVehicle>();
+  private readonly dutyByShiftId = new Map<string, Duty>();
+  private readonly slotsByRule = new Map<string, Map<CalendarDate, Slot>>();
+  /** For each slot, how many duties each driver has in it. */
+  private readonly seats = new Map<Slot, Map<string, number>>();
+
+  constructor(facts: RosterFacts) {
+    this.timezone = facts.timezone;
+    this.minRestHours = facts.minRestHours;
+    this.slots = facts.slots;
+    for (const slot of facts.slots) {
+      const byDate = this.slotsByRule.get(slot.rule.id) ?? new Map<CalendarDate, Slot>();
+      this.slotsByRule.set(slot.rule.id, byDate.set(slot.when.date, slot));
+      this.seats.set(slot, new Map());
+    }
+    for (const driver of facts.drivers) {
+      this.drivers.set(driver.uid, {
+        absences: [],
+        duties: [],
+        minutesByWeek: new Map(),
+        ...driver,
+      });
+    }
+    for (const vehicle of facts.vehicles) this.vehicles.set(vehicle.id, { duties: [], ...vehicle });
+    for (const absence of facts.absences)
+      this.drivers.get(absence.driverUid)?.absences.push(absence);
+    this.addShifts(facts.shifts);
+  }
+
+  driver(uid: string): RosterDriver {
+    const driver = this.drivers.get(uid);
+    if (!driver) throw new Error(`Driver ${uid} was not loaded into the roster.`);
+    return driver;
+  }
+
+  vehicle(id: string): RosterVehicle {
+    const vehicle = this.vehicles.get(id);
+    if (!vehicle) throw new Error(`Vehicle ${id} was not loaded into the roster.`);
+    return vehicle;
+  }
+
+  dutyOf(shiftId: string): Duty {
+    const duty = this.dutyByShiftId.get(shiftId);
+    if (!duty) throw new Error(`Shift ${shiftId} was not loaded into the roster.`);
+    return duty;
+  }
+
+  slotOf(ruleId: string, date: CalendarDate): Slot | undefined {
+    return this.slotsByRule.get(ruleId)?.get(date);
+  }
+
+  /** The one slot whose maximum the duty counts against. */
+  seatOf(duty: Duty): Slot | undefined {
+    const ownSlot = duty.ruleId ? this.slotOf(duty.ruleId, duty.when.date) : undefined;
+    return ownSlot ?? closestSlot(duty.when, this.slots);
+  }
+
+  /** Distinct drivers: two shifts of one driver share a seat. */
+  seatsTaken(slot: Slot): number {
+    return this.seats.get(slot)?.size ?? 0;
+  }
+
+  isSeated(driverUid: string, slot: Slot): boolean {
+    return this.seats.get(slot)?.has(driverUid) ?? false;
+  }
+
+  add(duty: Duty): void {
+    for (const duties of this.listsOf(duty)) duties.push(duty);
+    this.count(duty, 1);
+  }
+
+  /** Takes the very object that `add` was given or `dutyOf` returned. */
+  remove(duty: Duty): void {
+    for (const duties of this.listsOf(duty)) removeFrom(duties, duty);
+    this.count(duty, -1);
+  }
+
+  /** Asks a question as if the shift did not exist. */
+  without<Answer>(shiftId: string, ask: () => Answer): Answer {
+    const duty = this.dutyByShiftId.get(shiftId);
+    if (duty) this.remove(duty);
+    const answer = ask();
+    if (duty) this.add(duty);
+    return answer;
+  }
+
+  private addShifts(shifts: ShiftFacts[]): void {
+    // Most shifts share their times with many others, and timezone arithmetic is slow.
+    const timings = new Map<string, Timing>();
+    for (const shift of shifts) {
+      const times = shift.start + shift.end;
+      const when = timings.get(times) ?? timingOfSpan(spanOfRecord(shift), this.timezone);
+      timings.set(times, when);
+
+      const { driverUid, vehicleId, ruleId } = shift;
+      const duty = { driverUid, vehicleId, ruleId, when };
+      this.dutyByShiftId.set(shift.id, duty);
+      this.add(duty);
+    }
+  }
+
+  private listsOf(duty: Duty): Duty[][] {
+    const driver = this.drivers.get(duty.driverUid);
+    const vehicle = duty.vehicleId ? this.vehicles.get(duty.vehicleId) : undefined;
+    return [driver?.duties, vehicle?.duties].filter((duties) => duties !== undefined);
+  }
+
+  private count(duty: Duty, change: 1 | -1): void {
+    const minutesByWeek = this.drivers.get(duty.driverUid)?.minutesByWeek;
+    for (const { monday, minutes } of duty.when.weeks) {
+      minutesByWeek?.set(monday, (minutesByWeek.get(monday) ?? 0) + change * minutes);
+    }
+
+    const slot = this.seatOf(duty);
+    const seated = slot && this.seats.get(slot);
+    if (!seated) return;
+    const dutiesInSlot = (seated.get(duty.driverUid) ?? 0) + change;
+    if (dutiesInSlot > 0) seated.set(duty.driverUid, dutiesInSlot);
+    else seated.delete(duty.driverUid);
+  }
+}
+
+/** The duty of a driver who takes a seat for the whole of a slot. */
+export function dutyIn(slot: Slot, driverUid: string): Duty {
+  return { driverUid, vehicleId: null, ruleId: slot.rule.id, when: slot.when };
+}
+
+export function dutyOfShift(shift: ShiftFacts, timezone: string): Duty {
+  const { driverUid, vehicleId, ruleId } = shift;
+  return { driverUid, vehicleId, ruleId, when: timingOfSpan(spanOfRecord(shift), timezone) };
+}

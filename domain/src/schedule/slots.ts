@@ -1,0 +1,52 @@
+import { type CalendarDate, type DateRange, datesIn, weekdayOf } from '../calendar/dates';
+import { minutesApart, overlaps, sharedMinutes } from '../calendar/span';
+import type { Rule } from './rule';
+import { type Timing, timingOf } from './timing';
+
+/** One rule on one date. */
+export interface Slot {
+  rule: Rule;
+  when: Timing;
+}
+
+export function runsOn(rule: Rule, date: CalendarDate, holidays: readonly CalendarDate[]): boolean {
+  return (
+    rule.validFrom <= date &&
+    (rule.validTo === null || date <= rule.validTo) &&
+    rule.weekdays.includes(weekdayOf(date)) &&
+    (rule.runsOnHolidays || !holidays.includes(date))
+  );
+}
+
+export interface SlotCalendar {
+  timezone: string;
+  rules: Rule[];
+  holidays: CalendarDate[];
+}
+
+/** Earliest first. */
+export function slotsIn(range: DateRange, { timezone, rules, holidays }: SlotCalendar): Slot[] {
+  return datesIn(range)
+    .flatMap((date) =>
+      rules
+        .filter((rule) => runsOn(rule, date, holidays))
+        .map((rule) => {
+          const { startTime, endTime } = rule;
+          return { rule, when: timingOf({ date, startTime, endTime }, timezone) };
+        }),
+    )
+    .sort((a, b) => a.when.start - b.when.start);
+}
+
+/** The seat of a shift that has no slot of its own: where it overlaps most, else nearest that date. */
+export function closestSlot(when: Timing, slots: readonly Slot[]): Slot | undefined {
+  const [mostOverlapped] = slots
+    .filter((slot) => overlaps(slot.when, when))
+    .sort((a, b) => sharedMinutes(b.when, when) - sharedMinutes(a.when, when));
+  if (mostOverlapped) return mostOverlapped;
+
+  const [nearest] = slots
+    .filter((slot) => slot.when.date === when.date)
+    .sort((a, b) => minutesApart(a.when, when) - minutesApart(b.when, when));
+  return nearest;
+}
