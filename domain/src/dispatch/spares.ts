@@ -1,0 +1,66 @@
+import * as yup from 'yup';
+import * as field from '../api/fields';
+import { overlaps, spanOfRecord } from '../calendar/span';
+import { unitLabel, type Vehicle } from '../fleet/vehicle';
+import { groupBy } from '../lists/group-by';
+import { checkVehicleFree } from '../schedule/checks';
+import type { Roster } from '../schedule/roster';
+import type { Shift } from '../schedule/shift';
+import { compareNames } from '../text/compare-names';
+import { troubleOn, VEHICLE_TROUBLE_NAMES } from './attention';
+
+const MAX_SPARES_OFFERED = 20;
+
+export interface Spare {
+  vehicle: Vehicle;
+  /** The stranded shifts that it is free for. */
+  shiftIds: string[];
+  /** It is free because the driver who had it is on time off. */
+  leftIdle: boolean;
+}
+
+export interface SpareOptions {
+  /** The coming shifts that the vehicle should not go out on. */
+  shifts: Shift[];
+  spares: Spare[];
+}
+
+/** Why the spare cannot take the shift, if there is a reason. */
+export function objectionTo(spare: Vehicle, shift: Shift, roster: Roster): string | null {
+  const trouble = troubleOn(shift.date, spare);
+  if (trouble) return `${unitLabel(spare)} is ${VEHICLE_TROUBLE_NAMES[trouble]}.`;
+  return checkVehicleFree({ ...roster.dutyOf(shift.id), vehicleId: spare.id }, roster);
+}
+
+/** The best vehicles to move stranded shifts to: those that fit the most shifts first. */
+export function sparesFor(
+  stranded: Shift[],
+  fleet: { vehicles: Vehicle[]; shiftsLostToTimeOff: Shift[] },
+  roster: Roster,
+): Spare[] {
+  const lostByVehicle = groupBy(fleet.shiftsLostToTimeOff, (shift) => shift.vehicleId);
+  return fleet.vehicles
+    .map((vehicle) => {
+      const fitted = stranded.filter((shift) => !objectionTo(vehicle, shift, roster));
+      const leftIdle = (lostByVehicle.get(vehicle.id) ?? []).some((lost) =>
+        fitted.some((shift) => overlaps(spanOfRecord(lost), spanOfRecord(shift))),
+      );
+      return { vehicle, shiftIds: fitted.map((shift) => shift.id), leftIdle };
+    })
+    .filter((spare) => spare.shiftIds.length > 0)
+    .sort(
+      (a, b) =>
+        b.shiftIds.length - a.shiftIds.length ||
+        compareNames(a.vehicle.unitNumber, b.vehicle.unitNumber),
+    )
+    .slice(0, MAX_SPARES_OFFERED);
+}
+
+export const swapSchema = yup.object({
+  spareId: field.id('Spare').required(),
+  shiftIds: field
+    .setOf('Shifts', field.id('A shift').required(), 1000)
+    .min(1, 'Choose at least one shift.')
+    .required(),
+});
+export type Swap = yup.InferType<typeof swapSchema>;

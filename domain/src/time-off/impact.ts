@@ -1,0 +1,42 @@
+import { isSameSpan, overlaps, spanOfRecord } from '../calendar/span';
+import { coverageOf, type Crew } from '../schedule/coverage';
+import type { Shift } from '../schedule/shift';
+import type { Slot } from '../schedule/slots';
+import type { Absence } from './absence';
+import { leftoversOf } from './effect';
+import type { SlotImpact } from './review';
+
+/** The crews as they would be once the absence has taken these shifts. */
+function crewsAfter(crews: Crew[], absence: Absence, taken: Shift[]): Crew[] {
+  const takenSpans = taken.map(spanOfRecord);
+  const thinned = crews.map((crew) =>
+    takenSpans.some((span) => isSameSpan(span, crew))
+      ? { ...crew, driverUids: crew.driverUids.filter((uid) => uid !== absence.driverUid) }
+      : crew,
+  );
+  const leftovers = taken.flatMap((shift) => leftoversOf(shift, absence));
+  return [...thinned, ...leftovers.map((span) => ({ ...span, driverUids: [absence.driverUid] }))];
+}
+
+export interface SlotOutlook {
+  slot: Slot;
+  coverage: Omit<SlotImpact, 'couldCover'>;
+  /** Whether the absence takes a shift out of this slot. */
+  losesShift: boolean;
+}
+
+/** How each slot would stand if the absence were approved. */
+export function outlookWith(
+  absence: Absence,
+  taken: Shift[],
+  schedule: { slots: Slot[]; crews: Crew[]; timezone: string },
+): SlotOutlook[] {
+  const crews = crewsAfter(schedule.crews, absence, taken);
+  return schedule.slots.map((slot) => {
+    const coverage = coverageOf(slot, crews, schedule.timezone);
+    const losesShift = taken.some((shift) => overlaps(spanOfRecord(shift), slot.when));
+    const isGenerated = slot.when.date <= (slot.rule.lastGeneratedThrough ?? '');
+    const unplanned = !isGenerated && !losesShift && coverage.covered === 0;
+    return { slot, coverage: { ...coverage, unplanned }, losesShift };
+  });
+}
