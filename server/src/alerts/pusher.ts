@@ -1,0 +1,41 @@
+import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
+import { inBatches } from '../database/rows';
+import { Log, loggable } from '../log';
+import type { Push } from './new-alert';
+import { PushGateway } from './push-gateway';
+
+const SENDS_AT_ONCE = 4;
+
+/** Sends pushes without holding up the write that caused them. The alerts are saved either way. */
+@Injectable()
+export class Pusher implements BeforeApplicationShutdown {
+  private readonly underway = new Set<Promise<void>>();
+
+  constructor(
+    private readonly gateway: PushGateway,
+    private readonly log: Log,
+  ) {}
+
+  sendInBackground(pushes: Push[]): void {
+    const sending = this.sendAll(pushes).finally(() => this.underway.delete(sending));
+    this.underway.add(sending);
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.all(this.underway);
+  }
+
+  private async sendAll(pushes: Push[]): Promise<void> {
+    for (const batch of inBatches(pushes, SENDS_AT_ONCE)) {
+      await Promise.all(batch.map((push) => this.send(push)));
+    }
+  }
+
+  private async send({ uid, title, body, target }: Push): Promise<void> {
+    try {
+      await this.gateway.send(uid, title, body, target);
+    } catch (error) {
+      this.log.error(loggable(error), 'push failed');
+    }
+  }
+}

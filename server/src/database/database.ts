@@ -1,0 +1,49 @@
+import { drizzle, NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Settings } from '../settings';
+
+export const CONNECT_TIMEOUT_MS = 5_000;
+const STATEMENT_TIMEOUT_MS = 30_000;
+/** Frees a company's lock if the server that holds it hangs or loses its network. */
+const ABANDONED_TRANSACTION_MS = 120_000;
+
+const NAMING = { casing: 'snake_case' } as const;
+
+export abstract class Database extends NodePgDatabase {
+  abstract $client: pg.Pool;
+}
+
+/** The database, or a transaction on it. */
+export type Queries = PgDatabase<NodePgQueryResultHKT>;
+
+export function openDatabase(settings: Pick<Settings, 'databaseUrl' | 'poolSize'>): Database {
+  const pool = new pg.Pool({
+    connectionString: settings.databaseUrl,
+    max: settings.poolSize,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+  });
+  // A lost connection fails its own query and the pool replaces it. It also emits an error, which
+  // would end the process if nothing listened.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  return drizzle(pool, NAMING);
+}
+
+/**
+ * Use this in place of `db.transaction`, which never gives its connection back to the pool if
+ * BEGIN fails. After a few database restarts the pool would be empty.
+ */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (tx: Queries) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect();
+  try {
+    return await drizzle(client, NAMING).transaction(work);
+  } finally {
+    client.release();
+  }
+}
