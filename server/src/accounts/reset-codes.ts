@@ -1,0 +1,26 @@
+import type { ResetCode } from '@dutylane/domain/accounts/account';
+import { HOUR_MS } from '@dutylane/domain/calendar/dates';
+import { eq } from 'drizzle-orm';
+import type { Queries } from '../database/database';
+import { resetCodes } from '../database/tables/accounts';
+import { digestOf, expiryAfter, newTypedCode } from '../sign-in/secrets';
+
+/** A new code replaces the account's earlier one. */
+export async function issueResetCode(
+  db: Queries,
+  account: { id: string; email: string },
+  now: Date,
+): Promise<ResetCode> {
+  const code = newTypedCode();
+  const stored = { codeHash: digestOf(code), expiresAt: expiryAfter(now, HOUR_MS) };
+  await db
+    .insert(resetCodes)
+    .values({ accountId: account.id, ...stored })
+    .onConflictDoUpdate({ target: resetCodes.accountId, set: stored });
+  return { code, email: account.email, expiresAt: stored.expiresAt };
+}
+
+/** For when the admin who made the code no longer has a say over the account. */
+export async function withdrawResetCode(db: Queries, accountId: string | null): Promise<void> {
+  if (accountId) await db.delete(resetCodes).where(eq(resetCodes.accountId, accountId));
+}

@@ -1,0 +1,66 @@
+import type { Response } from 'express';
+import Handlebars from 'handlebars';
+import { Refusal } from '../http/refusal';
+import template from './page.hbs?raw';
+
+interface Input {
+  name: string;
+  label: string;
+  type: string;
+  autocomplete: string;
+  hint?: string;
+}
+
+/** One of the server's own pages: some text, perhaps a form, and links. */
+export interface FormPage {
+  title: string;
+  paragraphs?: string[];
+  form?: { action: string; hidden?: object; inputs: Input[]; button: string; dangerous?: boolean };
+  links?: { text: string; href: string }[];
+}
+
+export const EMAIL_INPUT: Input = {
+  name: 'email',
+  label: 'Email',
+  type: 'email',
+  autocomplete: 'username',
+};
+export const PASSWORD_INPUT: Input = {
+  name: 'password',
+  label: 'Password',
+  type: 'password',
+  autocomplete: 'current-password',
+};
+
+/** Handlebars escapes every value that it fills in. */
+const render = Handlebars.compile(template);
+
+/** After a refusal the form keeps what was typed, passwords aside, with each error by its input. */
+export function sendPage(response: Response, page: FormPage, refusal?: Refusal): void {
+  const typed = (response.req.body ?? {}) as Record<string, unknown>;
+  const inputs = (page.form?.inputs ?? []).map((input) => ({
+    ...input,
+    value:
+      input.type !== 'password' && typeof typed[input.name] === 'string' ? typed[input.name] : '',
+    error: refusal?.violations.find((violation) => violation.field === input.name)?.message,
+  }));
+  const error = inputs.some((input) => input.error) ? undefined : refusal?.message;
+  response
+    .status(refusal?.status ?? 200)
+    .type('html')
+    .send(`<!doctype html>${render({ ...page, inputs, error })}`);
+}
+
+/** A browser sees a refusal on the page. Any other client gets the API's usual error. */
+export async function showRefusalsOn(
+  page: FormPage,
+  response: Response,
+  work: () => Promise<void> | void,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    if (!(error instanceof Refusal) || response.req.accepts('json', 'html') !== 'html') throw error;
+    sendPage(response, page, error);
+  }
+}
