@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { CoverageController } from './coverage.controller';
+import { CoverageService } from './coverage.service';
+import { HolidaysController } from './holidays.controller';
+import { HolidaysService } from './holidays.service';
+import { RulesController } from './rules.controller';
+import { RulesService } from './rules.service';
+import { ShiftsController } from './shifts.controller';
+import { ShiftsService } from './shifts.service';
+
+@Module({
+  controllers: [ShiftsController, CoverageController, RulesController, HolidaysController],
+  providers: [ShiftsService, CoverageService, RulesService, HolidaysService],
+})
+export class SchedulingModule {}

@@ -1,0 +1,86 @@
+import { rangeOver } from '@dutylane/domain/calendar/dates';
+import { countAvailable, nextGap, vacancyIn } from '@dutylane/domain/dispatch/cover';
+import type { Shift } from '@dutylane/domain/schedule/shift';
+import { type Absence, absenceOf } from '@dutylane/domain/time-off/absence';
+import { balanceChanges } from '@dutylane/domain/time-off/balance';
+import { shiftsTakenBy } from '@dutylane/domain/time-off/effect';
+import { outlookWith } from '@dutylane/domain/time-off/impact';
+import type { TimeOffRequest } from '@dutylane/domain/time-off/request';
+import type { RequestReview, SlotImpact } from '@dutylane/domain/time-off/review';
+import { Injectable } from '@nestjs/common';
+import { ne } from 'drizzle-orm';
+import { CompanyData } from '../database/company-data';
+import { inCompany, type Scope } from '../database/scope';
+import { requests } from '../database/tables/time-off';
+import type { Caller } from '../http/access';
+import { loadRoster } from '../schedule/load-roster';
+import { loadCrews, loadSlots } from '../schedule/slot-queries';
+import { loadLedger, loadShiftsAround } from './load-basis';
+import { isLive, loadRequest, loadType, touches } from './request-queries';
+
+async function loadImpact(scope: Scope, absence: Absence, taken: Shift[]): Promise<SlotImpact[]> {
+  const {
+    now,
+    company: { timezone },
+  } = scope;
+  const range = rangeOver(absence.from, [absence.to, ...taken.map((shift) => shift.date)]);
+  const schedule = {
+    slots: await loadSlots(scope, range),
+    crews: await loadCrews(scope, range),
+    timezone,
+  };
+
+  const outlook = outlookWith(absence, taken, schedule).map(({ slot, coverage, losesShift }) => {
+    const gap = losesShift ? nextGap(coverage, now) : undefined;
+    return { coverage, vacancy: gap && vacancyIn(gap, slot, now, timezone) };
+  });
+
+  const [firstDate, ...laterDates] = outlook.flatMap(({ vacancy }) => vacancy?.when.date ?? []);
+  const roster = firstDate ? await loadRoster(scope, rangeOver(firstDate, laterDates)) : undefined;
+  return outlook.map(({ coverage, vacancy }) => ({
+    ...coverage,
+    couldCover: vacancy && roster ? countAvailable(vacancy, roster, absence.driverUid) : null,
+  }));
+}
+
+function loadOthersAway(scope: Scope, absence: Absence): Promise<RequestReview['othersAway']> {
+  const { id, driverUid, startDate, endDate, status } = requests;
+  return scope.db
+    .select({ id, driverUid, startDate, endDate, status })
+    .from(requests)
+    .where(inCompany(scope, requests, isLive, touches(absence), ne(driverUid, absence.driverUid)))
+    .orderBy(endDate, id);
+}
+
+async function loadBalances(
+  scope: Scope,
+  request: TimeOffRequest,
+  absence: Absence,
+): Promise<RequestReview['balances']> {
+  const ledger = await loadLedger(scope, request.driverUid, absence);
+  const others = ledger.requests.filter((other) => other.id !== request.id);
+  return balanceChanges(await loadType(scope, request.typeId), request, {
+    ...ledger,
+    requests: others,
+  });
+}
+
+@Injectable()
+export class ReviewService {
+  constructor(private readonly data: CompanyData) {}
+
+  async review(caller: Caller, id: string): Promise<RequestReview> {
+    const view = this.data.view(caller);
+    const request = await loadRequest(view, id);
+    const absence = absenceOf(request, view.company.timezone);
+    const shifts =
+      request.status === 'pending' ? await loadShiftsAround(view, request.driverUid, absence) : [];
+    const taken = shiftsTakenBy(absence, shifts);
+    return {
+      balances: await loadBalances(view, request, absence),
+      coverage: await loadImpact(view, absence, taken),
+      shiftsToCancel: taken.length,
+      othersAway: await loadOthersAway(view, absence),
+    };
+  }
+}
