@@ -122,6 +122,10 @@ export class Roster {
     return this.seats.get(slot)?.size ?? 0;
   }
 
+  seatedIn(slot: Slot): string[] {
+    return [...(this.seats.get(slot)?.keys() ?? [])];
+  }
+
   isSeated(driverUid: string, slot: Slot): boolean {
     return this.seats.get(slot)?.has(driverUid) ?? false;
   }

@@ -6,6 +6,7 @@ import { Database } from '../database/database';
 import type { LockedScope } from '../database/scope';
 import { companies } from '../database/tables/companies';
 import { sendReminders } from '../fleet/send-reminders';
+import { topUpSchedule } from '../generation/top-up';
 import { Log, loggable } from '../log';
 import { clearExpired } from './clear-expired';
 
@@ -42,6 +43,7 @@ export class HourlyJobs implements OnApplicationBootstrap, OnModuleDestroy {
 
   private async runEachJob(): Promise<void> {
     await this.forEachCompany(sendReminders);
+    await this.forEachCompany(topUpSchedule);
     await clearExpired(this.db, this.clock.now());
   }
 

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { GenerationController } from '../generation/generation.controller';
+import { GenerationService } from '../generation/generation.service';
 import { CoverageController } from './coverage.controller';
 import { CoverageService } from './coverage.service';
 import { HolidaysController } from './holidays.controller';
@@ -9,7 +11,13 @@ import { ShiftsController } from './shifts.controller';
 import { ShiftsService } from './shifts.service';
 
 @Module({
-  controllers: [ShiftsController, CoverageController, RulesController, HolidaysController],
-  providers: [ShiftsService, CoverageService, RulesService, HolidaysService],
+  controllers: [
+    ShiftsController,
+    CoverageController,
+    RulesController,
+    GenerationController,
+    HolidaysController,
+  ],
+  providers: [ShiftsService, CoverageService, RulesService, GenerationService, HolidaysService],
 })
 export class SchedulingModule {}
