@@ -50,11 +50,12 @@ CREATE TABLE "alerts" (
 );
 --> statement-breakpoint
 CREATE TABLE "calendar_feeds" (
-	"account_id" uuid PRIMARY KEY NOT NULL,
+	"member_uid" uuid PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
-	"member_uid" uuid NOT NULL,
+	"account_id" uuid,
 	"token_hash" text NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "calendar_feeds_account" UNIQUE("account_id"),
 	CONSTRAINT "calendar_feeds_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
@@ -270,8 +271,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREI
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_member" FOREIGN KEY ("company_id","member_uid") REFERENCES "public"."members"("company_id","uid") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_account_id_members_account_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."members"("account_id") ON DELETE cascade ON UPDATE set null;--> statement-breakpoint
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_member" FOREIGN KEY ("company_id","member_uid") REFERENCES "public"."members"("company_id","uid") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "expenses" ADD CONSTRAINT "expenses_vehicle" FOREIGN KEY ("company_id","vehicle_id") REFERENCES "public"."vehicles"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
