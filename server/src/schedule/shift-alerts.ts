@@ -1,27 +1,38 @@
 import { dayLabel } from '@dutylane/domain/calendar/labels';
 import { groupBy } from '@dutylane/domain/lists/group-by';
 import { hasEnded, type Shift } from '@dutylane/domain/schedule/shift';
-import { shiftLabel } from '@dutylane/domain/schedule/timing';
-import type { Write } from '../database/scope';
+import { shiftLabel, type ShiftTimes } from '@dutylane/domain/schedule/timing';
+import type { Member } from '@dutylane/domain/team/member';
+import type { LockedScope, Write } from '../database/scope';
+
+type ChangedShift = ShiftTimes & Pick<Shift, 'id' | 'driverUid' | 'start' | 'end'>;
+
+function earlierOf(a: ChangedShift, b: ChangedShift): ChangedShift {
+  return b.start < a.start ? b : a;
+}
 
 /**
  * Gives each driver one alert about their shifts among these. Nobody is told of their own doing,
- * or of a shift that is over.
+ * or of a shift that is over. A job has no acting `member`.
  */
-export function tellDrivers(write: Write, changed: Shift[], title: string): void {
-  const news = changed
-    .filter((shift) => shift.driverUid !== write.member.uid && !hasEnded(shift, write.now))
-    .sort((a, b) => Date.parse(a.start) - Date.parse(b.start));
+export function tellDrivers(
+  scope: LockedScope & { member?: Member },
+  changed: ChangedShift[],
+  title: string,
+): void {
+  const news = changed.filter(
+    (shift) => shift.driverUid !== scope.member?.uid && !hasEnded(shift, scope.now),
+  );
 
-  for (const [uid, [first, ...others]] of groupBy(news, (shift) => shift.driverUid)) {
-    if (!first) continue;
-    write.alert(
-      others.length === 0
+  for (const [uid, theirs] of groupBy(news, (shift) => shift.driverUid)) {
+    const first = theirs.reduce(earlierOf);
+    scope.alert(
+      theirs.length === 1
         ? { to: [uid], title, body: shiftLabel(first), target: { type: 'shift', id: first.id } }
         : {
             to: [uid],
             title,
-            body: `${others.length + 1} shifts, from ${dayLabel(first.date)}`,
+            body: `${theirs.length} shifts, from ${dayLabel(first.date)}`,
             target: { type: 'day', id: first.date },
           },
     );
