@@ -13,6 +13,7 @@ export abstract class Log {
 export function loggable(error: unknown): object {
   if (!(error instanceof Error)) return { error: typeof error };
   const cause = rootCause(error);
-  const frames = error.stack?.split(error.message).at(-1);
-  return { error: cause.constructor.name, code: cause.code, stack: frames?.trim() };
+  const lines = (error.stack ?? '').replace(error.message, '').split('\n');
+  const stack = lines.filter((line) => line.startsWith('    at ')).map((line) => line.trim());
+  return { error: cause.constructor.name, code: cause.code, stack };
 }

@@ -15,7 +15,7 @@ await runCommand(async () => {
   const db = openDatabase(settings);
   const push = new RelayPushGateway(db, settings.pushRelayUrl);
   const server = await createServer({ settings, db, clock: systemClock, push, log });
-  server.enableShutdownHooks();
+  server.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await server.listen(settings.port, settings.host);
   log.info({ address: await server.getUrl() }, 'listening');
 });

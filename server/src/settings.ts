@@ -19,20 +19,29 @@ export abstract class Settings {
 /** Its message has one line for each mistake. */
 export class SettingsError extends Error {}
 
-function address(name: string, protocols: string[], example: string): yup.StringSchema {
-  return field
-    .text(name, 2000)
-    .test(
-      'address',
-      `${name} must be an address such as ${example}.`,
-      (value) => !value || (URL.canParse(value) && protocols.includes(new URL(value).protocol)),
-    );
+function isPostgresAddress(address: string): boolean {
+  // The address of a Unix socket may have a user and no host, which pg reads but URL does not.
+  return /^postgres(ql)?:\/\//.test(address) && URL.canParse(address.replace('@/', '@socket/'));
+}
+
+/** fetch refuses an address that holds a user name or a password. */
+function isRelayAddress(address: string): boolean {
+  return /^https?:\/\/[^@]+$/.test(address) && URL.canParse(address);
+}
+
+function address(
+  name: string,
+  isValid: (address: string) => boolean,
+  example: string,
+): yup.StringSchema {
+  const message = `${name} must be an address such as ${example}.`;
+  return field.text(name, 2000).test('address', message, (value) => !value || isValid(value));
 }
 
 const environmentSchema = yup.object({
   DATABASE_URL: address(
     'DATABASE_URL',
-    ['postgres:', 'postgresql:'],
+    isPostgresAddress,
     'postgres://user:password@host:5432/dutylane',
   ).required(),
   DATABASE_POOL_SIZE: field.wholeNumber('DATABASE_POOL_SIZE', 2, 200).default(10),
@@ -42,7 +51,11 @@ const environmentSchema = yup.object({
     .default('127.0.0.1'),
   PORT: field.wholeNumber('PORT', 0, 65535).default(3000),
   TRUSTED_PROXIES: field.wholeNumber('TRUSTED_PROXIES', 0, 10).default(0),
-  PUSH_RELAY_URL: address('PUSH_RELAY_URL', ['http:', 'https:'], 'http://127.0.0.1:8088'),
+  PUSH_RELAY_URL: address(
+    'PUSH_RELAY_URL',
+    isRelayAddress,
+    'http://127.0.0.1:8088, with no user name or password',
+  ),
   LOG_LEVEL: field.choice('LOG_LEVEL', ['info', 'error', 'silent']).default('info'),
 });
 

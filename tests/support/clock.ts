@@ -12,4 +12,8 @@ export class TestClock {
   set(instant) {
     this.time = new Date(instant);
   }
+
+  advance(ms) {
+    this.set(this.time.getTime() + ms);
+  }
 }

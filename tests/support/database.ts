@@ -14,15 +14,39 @@ const journal = readFileSync(
 );
 const TEMPLATE = `dutylane_template_${createHash('sha256').update(journal).digest('hex').slice(0, 12)}`;
 
+function unusedDatabase() {
+  const name = `dutylane_test_${randomUUID().replaceAll('-', '')}`;
+  return { name, url: databaseUrlOf(name), drop: () => dropDatabase(name) };
+}
+
+export async function createEmptyDatabase() {
+  const database = unusedDatabase();
+  await onPostgresServer((client) => createDatabase(client, database.name));
+  return database;
+}
+
 /** A database of its own, cloned from one that has had the migrations. */
 export async function createTestDatabase() {
-  const name = `dutylane_test_${randomUUID().replaceAll('-', '')}`;
+  const database = unusedDatabase();
   await onPostgresServer(async (client) => {
     // PostgreSQL cannot clone a database while someone else is migrating it.
     await client.query('select pg_advisory_lock(hashtext($1))', [TEMPLATE]);
     if (!(await hasDatabase(client, TEMPLATE))) await createDatabase(client, TEMPLATE);
     await migrateDatabase(databaseUrlOf(TEMPLATE));
-    await createDatabase(client, name, TEMPLATE);
+    await createDatabase(client, database.name, TEMPLATE);
   });
-  return { url: databaseUrlOf(name), drop: () => dropDatabase(name) };
+  return database;
+}
+
+/** The names of the tables that have this text anywhere in a row. */
+export async function tablesHolding(db, text) {
+  const { rows } = await db.$client.query(
+    "select tablename from pg_tables where schemaname = 'public' order by tablename",
+  );
+  const holding = [];
+  for (const { tablename } of rows) {
+    const search = `select from ${tablename} as stored where strpos(stored::text, $1) > 0 limit 1`;
+    if ((await db.$client.query(search, [text])).rowCount > 0) holding.push(tablename);
+  }
+  return holding;
 }

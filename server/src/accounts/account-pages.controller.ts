@@ -4,7 +4,7 @@ import { Controller, Get, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { Allow } from '../http/access';
 import { checked } from '../http/input';
-import { type FormPage, sendPage, showRefusalsOn } from '../pages/form-page';
+import { type FormPage, sendPage, showErrorsOn } from '../pages/form-page';
 import { CredentialsService } from '../sign-in/credentials.service';
 import {
   ACCOUNT_PAGE,
@@ -73,15 +73,14 @@ export class AccountPagesController {
     );
   }
 
-  private submit(
+  private async submit(
     response: Response,
     form: FormPage,
     outcome: string,
     act: (account: Account) => Promise<void>,
   ): Promise<void> {
-    return showRefusalsOn(form, response, async () => {
-      await act(await this.credentials.verify(checked(credentialsSchema, response.req.body)));
-      sendPage(response, { title: outcome, paragraphs: ['You can close this page.'] });
-    });
+    showErrorsOn(response, form);
+    await act(await this.credentials.verify(checked(credentialsSchema, response.req.body)));
+    sendPage(response, { title: outcome, paragraphs: ['You can close this page.'] });
   }
 }

@@ -2,8 +2,9 @@ import type { Account } from '@dutylane/domain/accounts/account';
 import type { Member } from '@dutylane/domain/team/member';
 import { Injectable } from '@nestjs/common';
 import { eq, inArray, sql } from 'drizzle-orm';
+import { membersWith } from '../alerts/new-alert';
 import { CompanyData } from '../database/company-data';
-import { Database, type Queries } from '../database/database';
+import { Database, LONG_STATEMENT_TIMEOUT_MS, type Queries } from '../database/database';
 import { nextVersion } from '../database/rows';
 import { inCompany, type LockedScope } from '../database/scope';
 import { accounts, resetCodes } from '../database/tables/accounts';
@@ -21,17 +22,41 @@ async function memberOf(db: Queries, account: Account): Promise<Member | undefin
   return member;
 }
 
+/** Answers kept for replay: their own go, and an admin's edits of them lose the phone number. */
+async function forgetStoredAnswers(
+  scope: LockedScope,
+  member: Member,
+  account: Account,
+): Promise<void> {
+  const { accountId, answer } = idempotencyKeys;
+  await scope.db.delete(idempotencyKeys).where(eq(accountId, account.id));
+  await scope.db
+    .update(idempotencyKeys)
+    .set({ answer: sql`${answer}::jsonb || '{"phone": ""}'` })
+    .where(inCompany(scope, idempotencyKeys, sql`${answer} ->> 'uid' = ${member.uid}`));
+}
+
+async function tellAdmins(scope: LockedScope, leaver: Member): Promise<void> {
+  scope.alert({
+    to: await membersWith(scope, 'team.manage'),
+    title: `${leaver.displayName} left the company`,
+    body: 'Their future shifts are cancelled. Check the coverage.',
+    target: { type: 'day', id: scope.today },
+  });
+}
+
 /** The member stays as the company's employment record, deactivated and with no account. */
 async function detach(scope: LockedScope, member: Member, account: Account): Promise<void> {
   await refuseIfLastAdmin(scope, member, null);
   await releaseMember(scope, member);
   await withdrawResetCode(scope.db, account.id);
   await scope.db.delete(alerts).where(inCompany(scope, alerts, eq(alerts.memberUid, member.uid)));
-  await scope.db.delete(idempotencyKeys).where(eq(idempotencyKeys.accountId, account.id));
+  await forgetStoredAnswers(scope, member, account);
   await scope.db
     .update(members)
     .set({ accountId: null, active: false, phone: '', version: nextVersion(member) })
     .where(eq(members.uid, member.uid));
+  if (member.active) await tellAdmins(scope, member);
 }
 
 /** Leaving and deleting. These start from an account, because a deactivated member may do them too. */
@@ -70,7 +95,7 @@ export class DeparturesService {
         .where(inCompany(scope, members));
       await scope.db.delete(resetCodes).where(inArray(resetCodes.accountId, theirAccounts));
       // Years of records can take longer to delete than any other statement is allowed.
-      await scope.db.execute(sql`set local statement_timeout = '10min'`);
+      await scope.db.execute(`set local statement_timeout = ${LONG_STATEMENT_TIMEOUT_MS}`);
       await scope.db.delete(companies).where(eq(companies.id, scope.company.id));
     });
   }

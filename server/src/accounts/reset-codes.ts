@@ -4,8 +4,9 @@ import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { resetCodes } from '../database/tables/accounts';
 import { digestOf, expiryAfter, newTypedCode } from '../sign-in/secrets';
+import { forgetAttempts } from '../sign-in/throttle';
 
-/** A new code replaces the account's earlier one. */
+/** A new code replaces the account's earlier one, and comes with a fresh set of tries. */
 export async function issueResetCode(
   db: Queries,
   account: { id: string; email: string },
@@ -17,6 +18,7 @@ export async function issueResetCode(
     .insert(resetCodes)
     .values({ accountId: account.id, ...stored })
     .onConflictDoUpdate({ target: resetCodes.accountId, set: stored });
+  await forgetAttempts(db, 'reset', account.email);
   return { code, email: account.email, expiresAt: stored.expiresAt };
 }
 

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { drizzle, NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -5,8 +6,13 @@ import type { Settings } from '../settings';
 
 export const CONNECT_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 30_000;
-/** Frees a company's lock if the server that holds it hangs or loses its network. */
-const ABANDONED_TRANSACTION_MS = 120_000;
+/** For the rare statement that needs longer. It must end before the silence counts as a loss. */
+export const LONG_STATEMENT_TIMEOUT_MS = 110_000;
+/**
+ * After this long each end takes the other for lost. PostgreSQL frees the company's lock that a
+ * vanished server held, and the server stops waiting for a vanished database.
+ */
+const MAX_SILENCE_MS = 120_000;
 
 const NAMING = { casing: 'snake_case' } as const;
 
@@ -17,13 +23,24 @@ export abstract class Database extends NodePgDatabase {
 /** The database, or a transaction on it. */
 export type Queries = PgDatabase<NodePgQueryResultHKT>;
 
-export function openDatabase(settings: Pick<Settings, 'databaseUrl' | 'poolSize'>): Database {
+function socketThatEndsAfter(silenceMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(silenceMs, () => socket.destroy());
+}
+
+export function openDatabase(
+  settings: Pick<Settings, 'databaseUrl' | 'poolSize'>,
+  maxSilenceMs = MAX_SILENCE_MS,
+): Database {
   const pool = new pg.Pool({
     connectionString: settings.databaseUrl,
     max: settings.poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+    idle_in_transaction_session_timeout: maxSilenceMs,
+    stream: () => socketThatEndsAfter(maxSilenceMs),
+    // Dates are read as text, so their format cannot be left to the database's own setting.
+    options: '-c DateStyle=ISO',
   });
   // A lost connection fails its own query and the pool replaces it. It also emits an error, which
   // would end the process if nothing listened.
@@ -42,7 +59,8 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    return await drizzle(client, NAMING).transaction(work);
+    // A stricter level would hide what was committed while the transaction waited for a lock.
+    return await drizzle(client, NAMING).transaction(work, { isolationLevel: 'read committed' });
   } finally {
     client.release();
   }

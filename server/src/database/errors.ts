@@ -9,8 +9,19 @@ export function isDuplicate(error: Error): boolean {
   return code === '23505' || code === '23P01';
 }
 
-/** Connection failures, a deadlock, exhausted resources, a shutdown or a timeout, and socket errors. */
-const PASSING_CODES = /^(08|25P03|40|53|57|E[A-Z_]+$)/;
+/** SQLSTATE classes and codes. */
+const PASSING_STATES = [
+  '08', // the connection failed
+  '25006', // read-only, as after a failover
+  '25P03', // the transaction sat idle for too long
+  '3D000', // no such database, as during a restore
+  '40', // deadlock
+  '53', // out of connections, memory or disk
+  '55', // not accepting connections, or a lock timed out
+  '57', // shutting down, or the statement timed out
+];
+/** Such as ECONNREFUSED. Node's own codes, which start with ERR_, mark a mistake in the code. */
+const SOCKET_ERROR = /^E(?!RR_)[A-Z_]+$/;
 /** pg gives these failures no code. */
 const PASSING_MESSAGES =
   /^(Connection terminated|timeout exceeded|Client .* not queryable|Cannot use a pool)/;
@@ -19,5 +30,5 @@ const PASSING_MESSAGES =
 export function isUnavailable(error: Error): boolean {
   const { code, message } = rootCause(error);
   if (code === undefined) return PASSING_MESSAGES.test(message);
-  return PASSING_CODES.test(code) && !code.startsWith('ERR_');
+  return SOCKET_ERROR.test(code) || PASSING_STATES.some((state) => code.startsWith(state));
 }

@@ -1,21 +1,41 @@
 import { isId } from '@dutylane/domain/api/fields';
 import { validate } from '@dutylane/domain/api/validate';
-import { applyDecorators, Body, HttpCode, Param, Post, Query } from '@nestjs/common';
+import {
+  applyDecorators,
+  createParamDecorator,
+  type ExecutionContext,
+  HttpCode,
+  Param,
+  Post,
+  Query,
+} from '@nestjs/common';
+import type { Request } from 'express';
 import type { Schema } from 'yup';
-import { invalid, invalidField, notFound } from './refusal';
+import { invalid, invalidField, notFound, type Refusal } from './refusal';
+
+function notJson(): Refusal {
+  return invalidField('invalid', null, 'The body must be a JSON object, sent as application/json.');
+}
 
 /** The input as the schema reads it, or a 422 that names each field at fault. */
 export function checked<Value>(schema: Schema<Value>, input: unknown = {}): Value {
-  if (Array.isArray(input) || Buffer.isBuffer(input)) {
-    throw invalidField('invalid', null, 'The body must be a JSON object.');
-  }
+  if (Array.isArray(input) || Buffer.isBuffer(input)) throw notJson();
   const result = validate(schema, input);
   if (!result.valid) throw invalid(result.violations);
   return result.value;
 }
 
+/** A body that no parser took must not pass for an empty one: an edit would seem to have worked. */
+function bodyOf(context: ExecutionContext): unknown {
+  const request = context.switchToHttp().getRequest<Request>();
+  const hasContent = Number(request.get('content-length')) > 0 || request.get('transfer-encoding');
+  if (hasContent && request.body === undefined) throw notJson();
+  return request.body;
+}
+
 export function ValidBody(schema: Schema<unknown>): ParameterDecorator {
-  return Body({ transform: (body: unknown) => checked(schema, body) });
+  const Body = createParamDecorator((_data: unknown, context) => checked(schema, bodyOf(context)));
+  return Body();
 }
 
 export function ValidQuery(schema: Schema<unknown>): ParameterDecorator {

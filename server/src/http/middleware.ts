@@ -6,8 +6,10 @@ import { json, type RequestHandler, urlencoded } from 'express';
 import helmet from 'helmet';
 import type { Log } from '../log';
 import type { Settings } from '../settings';
+import { invalidField } from './refusal';
 
 const MAX_BODY = '200kb';
+const MAX_NESTING = 10;
 
 /** Logs the route's pattern, never its address: paths and query strings can hold secrets. */
 function logRequests(log: Log): RequestHandler {
@@ -52,6 +54,19 @@ function withoutInheritedKeys(key: string, value: unknown): unknown {
   return key in Object.prototype ? undefined : value;
 }
 
+function nestsDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
+}
+
+/** Code that walks a body, JSON.stringify included, would run out of stack on a deep one. */
+const refuseDeepNesting: RequestHandler = (request, _response, next) => {
+  if (nestsDeeperThan(MAX_NESTING, request.body)) {
+    throw invalidField('unreadable', null, `The body can nest at most ${MAX_NESTING} levels deep.`);
+  }
+  next();
+};
+
 export function useMiddleware(server: NestExpressApplication, settings: Settings, log: Log): void {
   server.set('trust proxy', settings.trustedProxies);
   server.set('etag', false);
@@ -62,6 +77,7 @@ export function useMiddleware(server: NestExpressApplication, settings: Settings
     // The lightest levels: JSON shrinks nearly as much, in a fraction of the time.
     compression({ level: 1, brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } } }),
     json({ limit: MAX_BODY, reviver: withoutInheritedKeys }),
+    refuseDeepNesting,
   );
   server.use(['/auth', '/account'], urlencoded({ limit: MAX_BODY }));
 }

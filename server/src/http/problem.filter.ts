@@ -2,6 +2,7 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException } from '
 import type { Response } from 'express';
 import { isDuplicate, isUnavailable } from '../database/errors';
 import { Log, loggable } from '../log';
+import { errorPageOf, sendPage } from '../pages/form-page';
 import { conflict, invalidField, notFound, Refusal } from './refusal';
 
 /** Nest, Express and the body parsers mark the errors that are the request's fault with a status. */
@@ -30,6 +31,11 @@ function refusalFor(error: unknown): Refusal {
   return new Refusal(500, 'server_error', 'Something went wrong on the server.');
 }
 
+function sendProblem(response: Response, refusal: Refusal): void {
+  if (refusal.status === 401) response.set('WWW-Authenticate', 'Bearer');
+  response.status(refusal.status).type('json').json(refusal.problem);
+}
+
 /** Gives every error the API's one shape. */
 @Catch()
 export class ProblemFilter implements ExceptionFilter {
@@ -40,7 +46,13 @@ export class ProblemFilter implements ExceptionFilter {
     if (refusal.status >= 500) this.log.error(loggable(error), 'request failed');
 
     const response = host.switchToHttp().getResponse<Response>();
-    if (refusal.status === 401) response.set('WWW-Authenticate', 'Bearer');
-    response.status(refusal.status).type('json').json(refusal.problem);
+    if (response.headersSent) {
+      // Only a cut connection can still tell the client that what it has is not the whole answer.
+      response.destroy();
+      return;
+    }
+    const page = errorPageOf(response);
+    if (page) sendPage(response, page, refusal);
+    else sendProblem(response, refusal);
   }
 }

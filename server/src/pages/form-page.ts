@@ -1,6 +1,6 @@
 import type { Response } from 'express';
 import Handlebars from 'handlebars';
-import { Refusal } from '../http/refusal';
+import type { Refusal } from '../http/refusal';
 import template from './page.hbs?raw';
 
 interface Input {
@@ -51,16 +51,11 @@ export function sendPage(response: Response, page: FormPage, refusal?: Refusal):
     .send(`<!doctype html>${render({ ...page, inputs, error })}`);
 }
 
-/** A browser sees a refusal on the page. Any other client gets the API's usual error. */
-export async function showRefusalsOn(
-  page: FormPage,
-  response: Response,
-  work: () => Promise<void> | void,
-): Promise<void> {
-  try {
-    await work();
-  } catch (error) {
-    if (!(error instanceof Refusal) || response.req.accepts('json', 'html') !== 'html') throw error;
-    sendPage(response, page, error);
-  }
+/** From here on, a browser sees any error on this page. Other clients get the API's usual error. */
+export function showErrorsOn(response: Response, page: FormPage): void {
+  if (response.req.accepts('json', 'html') === 'html') response.locals.errorPage = page;
+}
+
+export function errorPageOf(response: Response): FormPage | undefined {
+  return response.locals.errorPage as FormPage | undefined;
 }

@@ -1,4 +1,4 @@
-import type { Account, PasswordChange, PasswordReset } from '@dutylane/domain/accounts/account';
+import type { PasswordChange, PasswordReset } from '@dutylane/domain/accounts/account';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import { Clock } from '../clock';
@@ -7,28 +7,29 @@ import { only } from '../database/rows';
 import { accounts, resetCodes, sessions, signInCodes } from '../database/tables/accounts';
 import type { SignedIn } from '../http/access';
 import { invalidField } from '../http/refusal';
-import { CredentialsService } from './credentials.service';
+import { CredentialsService, holdPassword, type ProvenAccount } from './credentials.service';
 import { hashNewPassword } from './password-hashing';
 import { digestOf } from './secrets';
-import { Throttle } from './throttle';
+import { forgetAttempts, Throttle } from './throttle';
 
-/** Saves the password and ends every other way into the account. */
+/**
+ * Saves the password and ends every other way into the account. It goes in the order of a sign-in
+ * (password, code, session), so one that is under way is caught at whichever step it has reached.
+ */
 async function replacePassword(
   tx: Queries,
   change: { accountId: string; passwordHash: string; keepSessionId?: string },
-): Promise<Account> {
+): Promise<ProvenAccount> {
   const { accountId, passwordHash, keepSessionId } = change;
-  const isAnotherSession = keepSessionId ? ne(sessions.id, keepSessionId) : undefined;
-  await tx.delete(sessions).where(and(eq(sessions.accountId, accountId), isAnotherSession));
-  await tx.delete(signInCodes).where(eq(signInCodes.accountId, accountId));
-  await tx.delete(resetCodes).where(eq(resetCodes.accountId, accountId));
-  return only(
-    await tx
-      .update(accounts)
-      .set({ passwordHash })
-      .where(eq(accounts.id, accountId))
-      .returning({ id: accounts.id, name: accounts.name, email: accounts.email }),
+  const account = only(
+    await tx.update(accounts).set({ passwordHash }).where(eq(accounts.id, accountId)).returning(),
   );
+  const isAnotherSession = keepSessionId ? ne(sessions.id, keepSessionId) : undefined;
+  await tx.delete(signInCodes).where(eq(signInCodes.accountId, accountId));
+  await tx.delete(sessions).where(and(eq(sessions.accountId, accountId), isAnotherSession));
+  await tx.delete(resetCodes).where(eq(resetCodes.accountId, accountId));
+  await forgetAttempts(tx, 'password', account.email);
+  return account;
 }
 
 @Injectable()
@@ -44,26 +45,25 @@ export class PasswordsService {
     { account, sessionId }: SignedIn,
     { password, newPassword }: PasswordChange,
   ): Promise<void> {
-    await this.credentials.verify(
+    const proven = await this.credentials.verify(
       { email: account.email, password },
       'That is not your current password.',
     );
     const passwordHash = await hashNewPassword(newPassword, 'newPassword');
-    await inTransaction(this.db, (tx) =>
-      replacePassword(tx, { accountId: account.id, passwordHash, keepSessionId: sessionId }),
-    );
+    await inTransaction(this.db, async (tx) => {
+      await holdPassword(tx, proven);
+      await replacePassword(tx, { accountId: account.id, passwordHash, keepSessionId: sessionId });
+    });
   }
 
-  async reset({ email, code, newPassword }: PasswordReset): Promise<Account> {
+  async reset({ email, code, newPassword }: PasswordReset): Promise<ProvenAccount> {
     const passwordHash = await hashNewPassword(newPassword, 'newPassword');
-    const account = await this.throttle.guess('reset', email, () =>
+    return this.throttle.guess('reset', email, () =>
       inTransaction(this.db, async (tx) => {
         const accountId = await this.useResetCode(tx, email, code);
         return replacePassword(tx, { accountId, passwordHash });
       }),
     );
-    await this.throttle.forget('password', email);
-    return account;
   }
 
   private async useResetCode(tx: Queries, email: string, code: string): Promise<string> {

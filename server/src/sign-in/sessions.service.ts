@@ -3,18 +3,41 @@ import { DAY_MS, MINUTE_MS } from '@dutylane/domain/calendar/dates';
 import { Injectable } from '@nestjs/common';
 import { eq, sql } from 'drizzle-orm';
 import { Clock } from '../clock';
-import { Database } from '../database/database';
+import { Database, inTransaction, type Queries } from '../database/database';
 import { accounts, sessions, signInCodes } from '../database/tables/accounts';
 import { companies } from '../database/tables/companies';
 import { members } from '../database/tables/team';
 import type { SignedIn } from '../http/access';
 import { Refusal } from '../http/refusal';
+import { holdPassword, type ProvenAccount } from './credentials.service';
 import { digestOf, expiryAfter, newToken } from './secrets';
 
 const CODE_LIFE_MS = MINUTE_MS;
 const UNUSED_SESSION_LIFE_MS = 30 * DAY_MS;
 /** Spares most requests a write. */
 const RENEW_AFTER_MS = 5 * MINUTE_MS;
+
+/** The new session's token, or null. Any try uses the code up, even one with the wrong verifier. */
+async function exchangeCode(
+  tx: Queries,
+  { code, codeVerifier }: CodeExchange,
+  now: Date,
+): Promise<string | null> {
+  const [issued] = await tx
+    .delete(signInCodes)
+    .where(eq(signInCodes.codeHash, digestOf(code)))
+    .returning();
+  if (!issued || new Date(issued.expiresAt) <= now) return null;
+  if (issued.codeChallenge !== digestOf(codeVerifier)) return null;
+
+  const token = newToken();
+  await tx.insert(sessions).values({
+    tokenHash: digestOf(token),
+    accountId: issued.accountId,
+    expiresAt: expiryAfter(now, UNUSED_SESSION_LIFE_MS),
+  });
+  return token;
+}
 
 @Injectable()
 export class SessionsService {
@@ -42,36 +65,23 @@ export class SessionsService {
   }
 
   /** The code that the sign-in page hands to the app. */
-  async issueCode(accountId: string, codeChallenge: string): Promise<string> {
+  async issueCode(account: ProvenAccount, codeChallenge: string): Promise<string> {
     const code = newToken();
     const expiresAt = expiryAfter(this.clock.now(), CODE_LIFE_MS);
-    await this.db
-      .insert(signInCodes)
-      .values({ codeHash: digestOf(code), accountId, codeChallenge, expiresAt });
+    await inTransaction(this.db, async (tx) => {
+      await holdPassword(tx, account);
+      await tx
+        .insert(signInCodes)
+        .values({ codeHash: digestOf(code), accountId: account.id, codeChallenge, expiresAt });
+    });
     return code;
   }
 
-  /** Any try uses the code up, even one with the wrong verifier. */
-  async start({ code, codeVerifier }: CodeExchange): Promise<{ token: string }> {
-    const now = this.clock.now();
-    const [issued] = await this.db
-      .delete(signInCodes)
-      .where(eq(signInCodes.codeHash, digestOf(code)))
-      .returning();
-    if (
-      !issued ||
-      new Date(issued.expiresAt) <= now ||
-      issued.codeChallenge !== digestOf(codeVerifier)
-    ) {
-      throw new Refusal(401, 'invalid_code', 'That sign-in has expired. Sign in again.');
-    }
-
-    const token = newToken();
-    await this.db.insert(sessions).values({
-      tokenHash: digestOf(token),
-      accountId: issued.accountId,
-      expiresAt: expiryAfter(now, UNUSED_SESSION_LIFE_MS),
-    });
+  async start(exchange: CodeExchange): Promise<{ token: string }> {
+    const token = await inTransaction(this.db, (tx) =>
+      exchangeCode(tx, exchange, this.clock.now()),
+    );
+    if (!token) throw new Refusal(401, 'invalid_code', 'That sign-in has expired. Sign in again.');
     return { token };
   }
 

@@ -1,5 +1,4 @@
 import {
-  type Account,
   credentialsSchema,
   newAccountSchema,
   passwordResetSchema,
@@ -8,9 +7,9 @@ import { Controller, Get, Ip, Post, Res } from '@nestjs/common';
 import type { Response } from 'express';
 import { Allow } from '../http/access';
 import { checked } from '../http/input';
-import { type FormPage, sendPage, showRefusalsOn } from '../pages/form-page';
+import { type FormPage, sendPage, showErrorsOn } from '../pages/form-page';
 import { Settings } from '../settings';
-import { CredentialsService } from './credentials.service';
+import { CredentialsService, type ProvenAccount } from './credentials.service';
 import { type HandBack, handBackSchema, handBackUrl } from './hand-back';
 import { PasswordsService } from './passwords.service';
 import { SessionsService } from './sessions.service';
@@ -30,8 +29,8 @@ export class SignInPagesController {
 
   @Get('sign-in')
   @Allow('anyone')
-  showSignIn(@Res() response: Response): Promise<void> {
-    return this.show(response, signInForm);
+  showSignIn(@Res() response: Response): void {
+    this.show(response, signInForm);
   }
 
   @Post('sign-in')
@@ -44,8 +43,8 @@ export class SignInPagesController {
 
   @Get('sign-up')
   @Allow('anyone')
-  showSignUp(@Res() response: Response): Promise<void> {
-    return this.show(response, signUpForm);
+  showSignUp(@Res() response: Response): void {
+    this.show(response, signUpForm);
   }
 
   @Post('sign-up')
@@ -58,8 +57,8 @@ export class SignInPagesController {
 
   @Get('reset')
   @Allow('anyone')
-  showReset(@Res() response: Response): Promise<void> {
-    return this.show(response, resetForm);
+  showReset(@Res() response: Response): void {
+    this.show(response, resetForm);
   }
 
   @Post('reset')
@@ -70,29 +69,24 @@ export class SignInPagesController {
     );
   }
 
-  private show(response: Response, form: Form): Promise<void> {
-    return showRefusalsOn(BAD_LINK_PAGE, response, () => {
-      sendPage(response, form(this.handBackIn(response.req.query)));
-    });
+  private show(response: Response, form: Form): void {
+    sendPage(response, form(this.readHandBack(response, response.req.query)));
   }
 
-  private submit(
+  private async submit(
     response: Response,
     form: Form,
-    identify: (body: unknown) => Promise<Account>,
+    identify: (body: unknown) => Promise<ProvenAccount>,
   ): Promise<void> {
     const body: unknown = response.req.body;
-    return showRefusalsOn(BAD_LINK_PAGE, response, () => {
-      const handBack = this.handBackIn(body);
-      return showRefusalsOn(form(handBack), response, async () => {
-        const account = await identify(body);
-        const code = await this.sessions.issueCode(account.id, handBack.code_challenge);
-        response.redirect(303, handBackUrl(handBack, code));
-      });
-    });
+    const handBack = this.readHandBack(response, body);
+    showErrorsOn(response, form(handBack));
+    const code = await this.sessions.issueCode(await identify(body), handBack.code_challenge);
+    response.redirect(303, handBackUrl(handBack, code));
   }
 
-  private handBackIn(input: unknown): HandBack {
+  private readHandBack(response: Response, input: unknown): HandBack {
+    showErrorsOn(response, BAD_LINK_PAGE);
     return checked(handBackSchema(this.settings.signInRedirects), input);
   }
 }

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@dutylane/domain/calendar/dates';
 import { countOf } from '@dutylane/domain/text/count-of';
 import { Injectable } from '@nestjs/common';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { Clock } from '../clock';
-import { Database } from '../database/database';
-import { only } from '../database/rows';
+import { Database, type Queries } from '../database/database';
 import { attempts } from '../database/tables/accounts';
+import { Turns } from '../database/turns';
 import { Refusal } from '../http/refusal';
 import { digestOf, expiryAfter } from './secrets';
 
@@ -19,54 +19,59 @@ function keyOf(kind: Kind, subject: string): string {
   return `${kind}:${digestOf(subject)}`;
 }
 
+export async function forgetAttempts(db: Queries, kind: Kind, subject: string): Promise<void> {
+  await db.delete(attempts).where(eq(attempts.key, keyOf(kind, subject)));
+}
+
 @Injectable()
 export class Throttle {
+  /** Right guesses that arrive together would otherwise fill the count before any was given back. */
+  private readonly turns = new Turns();
+
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
   ) {}
 
-  /** A guess is counted first, so parallel ones cannot outrun the limit. A right one is given back. */
-  async guess<Result>(
-    kind: Kind,
-    subject: string,
-    attempt: () => Promise<Result>,
-  ): Promise<Result> {
-    await this.count(kind, subject);
-    const result = await attempt();
-    await this.db
-      .update(attempts)
-      .set({ count: sql`${attempts.count} - 1` })
-      .where(eq(attempts.key, keyOf(kind, subject)));
-    return result;
-  }
-
-  async count(kind: Kind, subject: string): Promise<void> {
-    const now = this.clock.now();
-    const isOver = sql`${attempts.expiresAt} <= ${now}`;
-    const { count, expiresAt } = only(
+  /** A guess is counted first, so many servers cannot outrun the limit. A right one is given back. */
+  guess<Result>(kind: Kind, subject: string, attempt: () => Promise<Result>): Promise<Result> {
+    const key = keyOf(kind, subject);
+    return this.turns.take(key, async () => {
+      await this.count(kind, subject);
+      const result = await attempt();
       await this.db
-        .insert(attempts)
-        .values({ key: keyOf(kind, subject), count: 1, expiresAt: expiryAfter(now, WINDOW_MS) })
-        .onConflictDoUpdate({
-          target: attempts.key,
-          set: {
-            count: sql`case when ${isOver} then 1 else ${attempts.count} + 1 end`,
-            expiresAt: sql`case when ${isOver} then excluded.expires_at else ${attempts.expiresAt} end`,
-          },
-        })
-        .returning(),
-    );
-    if (count > LIMITS[kind]) {
-      const wait = countOf(
-        Math.ceil((Date.parse(expiresAt) - now.getTime()) / MINUTE_MS),
-        'minute',
-      );
-      throw new Refusal(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`);
-    }
+        .update(attempts)
+        .set({ count: sql`${attempts.count} - 1` })
+        .where(and(eq(attempts.key, key), gt(attempts.count, 0)));
+      return result;
+    });
   }
 
-  async forget(kind: Kind, subject: string): Promise<void> {
-    await this.db.delete(attempts).where(eq(attempts.key, keyOf(kind, subject)));
+  /** Refuses an attempt beyond the limit, and leaves that one uncounted. */
+  async count(kind: Kind, subject: string): Promise<void> {
+    const key = keyOf(kind, subject);
+    const now = this.clock.now();
+    const hasLapsed = sql`${attempts.expiresAt} <= ${now}`;
+    const counted = await this.db
+      .insert(attempts)
+      .values({ key, count: 1, expiresAt: expiryAfter(now, WINDOW_MS) })
+      .onConflictDoUpdate({
+        target: attempts.key,
+        set: {
+          count: sql`case when ${hasLapsed} then 1 else ${attempts.count} + 1 end`,
+          expiresAt: sql`case when ${hasLapsed} then excluded.expires_at else ${attempts.expiresAt} end`,
+        },
+        setWhere: sql`${hasLapsed} or ${attempts.count} < ${LIMITS[kind]}`,
+      })
+      .returning();
+    if (counted.length > 0) return;
+
+    const wait = countOf(await this.minutesLeft(key, now), 'minute');
+    throw new Refusal(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`);
+  }
+
+  private async minutesLeft(key: string, now: Date): Promise<number> {
+    const [full] = await this.db.select().from(attempts).where(eq(attempts.key, key));
+    return full ? Math.ceil((Date.parse(full.expiresAt) - now.getTime()) / MINUTE_MS) : 1;
   }
 }
