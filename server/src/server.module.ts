@@ -3,14 +3,17 @@ import { APP_FILTER, APP_GUARD } from '@nestjs/core';
 import { AccountsModule } from './accounts/accounts.module';
 import { AlertsModule } from './alerts/alerts.module';
 import { PushGateway } from './alerts/push-gateway';
+import { CalendarFeedModule } from './calendar-feed/calendar-feed.module';
 import { Clock } from './clock';
 import { CompanyData } from './database/company-data';
 import { Database } from './database/database';
 import { DispatchModule } from './dispatch/dispatch.module';
+import { ExportsModule } from './exports/exports.module';
 import { FleetModule } from './fleet/fleet.module';
 import { AccessGuard } from './http/access.guard';
 import { HealthController } from './http/health.controller';
 import { ProblemFilter } from './http/problem.filter';
+import { ImportsModule } from './imports/imports.module';
 import { JobsModule } from './jobs/jobs.module';
 import { Log } from './log';
 import { SchedulingModule } from './schedule/scheduling.module';
@@ -37,6 +40,9 @@ export interface ServerParts {
     TimeOffModule,
     FleetModule,
     DispatchModule,
+    ImportsModule,
+    ExportsModule,
+    CalendarFeedModule,
     AlertsModule,
     JobsModule,
   ],

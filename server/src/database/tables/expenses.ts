@@ -18,6 +18,8 @@ export const expenses = pgTable(
     currency: text().notNull(),
     vendor: text().notNull().default(''),
     issueId: uuid(),
+    /** What the row of a file said, if it was imported, so that the row is not imported twice. */
+    importKey: text(),
     version: integer().notNull().default(1),
   },
   (table) => [

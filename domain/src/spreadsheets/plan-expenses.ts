@@ -1,0 +1,117 @@
+import type { Expense } from '../fleet/expense';
+import { unitLabel, type Vehicle } from '../fleet/vehicle';
+import { groupBy } from '../lists/group-by';
+import { looseKey, quoted } from './cells';
+import type { ExpenseValues } from './expense-file';
+import type { ImportOptions } from './import';
+import type { Objection, Plan } from './plan';
+import type { ReadRow } from './read-rows';
+import { Units } from './units';
+
+export interface Purchase extends Pick<
+  Expense,
+  'vehicleId' | 'date' | 'category' | 'amountCents' | 'vendor'
+> {
+  /** What its row said, so that the row is known again after a correction. Null if typed in. */
+  importKey: string | null;
+}
+
+interface Candidate extends Purchase {
+  hasReference: boolean;
+}
+
+export type ExpensePlan = Plan<Purchase, never>;
+
+export interface Books {
+  currency: string;
+  fleet: Vehicle[];
+  expenses: Purchase[];
+}
+
+function candidateOf(values: ExpenseValues, vehicle: Vehicle, options: ImportOptions): Candidate {
+  const { date, amount, category, vendor = '', reference } = values;
+  const said = [date, vehicle.unitNumber, amount, category, vendor, reference];
+  return {
+    vehicleId: vehicle.id,
+    date,
+    category: category ?? options.category ?? 'other',
+    amountCents: amount,
+    vendor,
+    importKey: looseKey(said.join('|')),
+    hasReference: Boolean(reference),
+  };
+}
+
+/** A stored expense accounts for one row only, so two equal purchases on one day both count. */
+function withoutStored(candidates: Candidate[], { fleet, expenses }: Books): Candidate[] {
+  const fresh = new Set(candidates);
+  const unclaimed = new Set(expenses);
+
+  function pairOff(rows: Candidate[], stored: Purchase[], keyOf: (of: Purchase) => unknown): void {
+    if (stored.length === 0) return;
+    const storedByKey = groupBy(stored, keyOf);
+    for (const row of rows) {
+      const twin = storedByKey.get(keyOf(row))?.pop();
+      if (!twin) continue;
+      fresh.delete(row);
+      unclaimed.delete(twin);
+    }
+  }
+
+  // A file names units, and a retired vehicle can share its unit number with its successor.
+  const units = new Map(fleet.map((vehicle) => [vehicle.id, looseKey(vehicle.unitNumber)]));
+  const contentOf = ({ date, vehicleId, amountCents, category, vendor }: Purchase): string =>
+    [date, units.get(vehicleId), amountCents, category, looseKey(vendor)].join('|');
+
+  pairOff(candidates, expenses, (purchase) => purchase.importKey);
+  // A transaction number that was never imported is a new purchase, unless someone typed it in.
+  pairOff(
+    [...fresh].filter((row) => row.hasReference),
+    [...unclaimed].filter((expense) => expense.importKey === null),
+    contentOf,
+  );
+  pairOff(
+    [...fresh].filter((row) => !row.hasReference),
+    [...unclaimed],
+    contentOf,
+  );
+  return [...fresh];
+}
+
+function vehicleNamed(typed: string, units: Units): Vehicle | undefined {
+  const unitNumber = typed.replace(/^(unit\b)?[ #]*/i, '');
+  return units.current(typed) ?? units.retired(typed)[0] ?? units.current(unitNumber);
+}
+
+function unknownUnit(typed: string, units: Units): string {
+  const padded = units.withZeros(typed);
+  const advice = padded ? `If it is ${unitLabel(padded)}, put its zeros back.` : 'Add it first.';
+  return `No vehicle has the unit number ${quoted(typed)}. ${advice}`;
+}
+
+export function planExpenses(
+  rows: ReadRow<ExpenseValues>[],
+  books: Books,
+  options: ImportOptions,
+): ExpensePlan {
+  const units = new Units(books.fleet);
+  const chosenVehicle = books.fleet.find((vehicle) => vehicle.id === options.vehicleId);
+
+  const candidates: Candidate[] = [];
+  const objections: Objection[] = [];
+  for (const { row, values } of rows) {
+    const { unitNumber = '', currency = books.currency } = values;
+    const vehicle = unitNumber ? vehicleNamed(unitNumber, units) : chosenVehicle;
+    if (!vehicle) {
+      objections.push({ row, field: 'unitNumber', message: unknownUnit(unitNumber, units) });
+    } else if (currency !== books.currency) {
+      const message = `${quoted(currency)} is not the company’s currency, ${books.currency}.`;
+      objections.push({ row, field: 'currency', message });
+    } else {
+      candidates.push(candidateOf(values, vehicle, options));
+    }
+  }
+
+  const toAdd = withoutStored(candidates, books);
+  return { toAdd, toUpdate: [], unchanged: candidates.length - toAdd.length, objections };
+}

@@ -1,0 +1,94 @@
+import { validate } from '../api/validate';
+import { newVehicleSchema, unitLabel, type Vehicle } from '../fleet/vehicle';
+import { looseKey } from './cells';
+import { alreadyHas, emptyPlan, type Plan, planUpdate } from './plan';
+import type { ReadRow } from './read-rows';
+import { Units } from './units';
+import type { VehicleValues } from './vehicle-file';
+
+export type ImportedVehicle = Omit<VehicleValues, 'make' | 'model'>;
+export type VehiclePlan = Plan<ImportedVehicle, Vehicle>;
+
+/** What a file may change. A change of status alerts drivers, so that is done in the app. */
+type Details = Omit<ImportedVehicle, 'unitNumber' | 'status'>;
+
+const makeModelSchema = newVehicleSchema.pick(['makeModel']);
+
+function makeModelOf({ makeModel, make, model }: VehicleValues, stored = ''): string | undefined {
+  if (make && model) return `${make} ${model}`;
+  if (makeModel) return makeModel;
+  // "Transit" beside an empty make must not erase the "Ford" of "Ford Transit".
+  const half = make ?? model;
+  return half && stored.toLowerCase().includes(half.toLowerCase()) ? stored : half;
+}
+
+function detailsOf(values: VehicleValues, stored?: Vehicle): Details {
+  const { plate, year, registrationExpiry, nextInspection } = values;
+  const makeModel = makeModelOf(values, stored?.makeModel);
+  const details = { plate, makeModel, year, registrationExpiry, nextInspection };
+  return Object.fromEntries(Object.entries(details).filter(([, value]) => value !== undefined));
+}
+
+function retiredTwin(values: VehicleValues, units: Units): Vehicle | undefined {
+  return units
+    .retired(values.unitNumber)
+    .find((vehicle) => alreadyHas<Vehicle>(vehicle, detailsOf(values, vehicle)));
+}
+
+/** Retired vehicles can share a unit number, so one is known by all of its details. */
+function storedVehicle(values: VehicleValues, units: Units): Vehicle | undefined {
+  return values.status === 'retired'
+    ? retiredTwin(values, units)
+    : units.current(values.unitNumber);
+}
+
+/** Why a row that matches no vehicle is probably not a new one either. */
+function doubtAboutNew(values: VehicleValues, units: Units): string | null {
+  const { unitNumber, status, plate } = values;
+  if (status === 'retired' && (units.current(unitNumber) ?? units.retired(unitNumber)[0])) {
+    return `${unitLabel(values)} is already in the fleet. Retire or edit it in the app.`;
+  }
+  if (!status && retiredTwin(values, units)) {
+    return `${unitLabel(values)} has been retired. To add it again, give it the status In service.`;
+  }
+  const padded = units.withZeros(unitNumber);
+  if (padded && padded.plate === plate) {
+    return `This looks like ${unitLabel(padded)} without its leading zeros: the plate is the same.`;
+  }
+  return null;
+}
+
+function repeatKey(values: VehicleValues): string {
+  return values.status === 'retired' ? JSON.stringify(values) : looseKey(values.unitNumber);
+}
+
+export function planVehicles(rows: ReadRow<VehicleValues>[], fleet: Vehicle[]): VehiclePlan {
+  const plan: VehiclePlan = emptyPlan();
+  const units = new Units(fleet);
+  const firstRows = new Map<string, number>();
+
+  for (const { row, values } of rows) {
+    const stored = storedVehicle(values, units);
+    const details = detailsOf(values, stored);
+    const firstRow = firstRows.get(repeatKey(values));
+    const doubt = stored ? null : doubtAboutNew(values, units);
+
+    if (firstRow) {
+      const message = `${unitLabel(values)} is repeated. It is taken from row ${firstRow}.`;
+      plan.objections.push({ row, field: 'unitNumber', message });
+    } else if (doubt) {
+      plan.objections.push({ row, field: 'unitNumber', message: doubt });
+    } else if (values.make && values.model && !validate(makeModelSchema, details).valid) {
+      plan.objections.push({
+        row,
+        field: 'model',
+        message: 'Make and model are too long together.',
+      });
+    } else {
+      firstRows.set(repeatKey(values), row);
+      if (stored) planUpdate(plan, stored, details);
+      else plan.toAdd.push({ ...details, unitNumber: values.unitNumber, status: values.status });
+    }
+  }
+  return plan;
+}
