@@ -1,8 +1,9 @@
-import { workingIn } from './staffing';
+import { type CalendarDate, mondayOf, oneDay, widen } from '../calendar/dates';
 import { type Duty, dutyIn, type Roster, type RosterDriver } from '../schedule/roster';
 import { firstBreach } from '../schedule/rulebook';
 import type { Slot } from '../schedule/slots';
 import type { Obstacles } from './obstacles';
+import { workingIn } from './staffing';
 
 /** A driver pencilled into a slot. Unlike a saved shift, the planner may still change it. */
 export interface Seat {
@@ -11,16 +12,32 @@ export interface Seat {
   duty: Duty;
 }
 
+export function seatFor(driver: RosterDriver, slot: Slot): Seat {
+  return { driver, slot, duty: dutyIn(slot, driver.uid) };
+}
+
+type SeatsByDriver = Map<RosterDriver, Seat[]>;
+
 interface OpenSlot {
   candidates: RosterDriver[];
   alreadyWorking: number;
-  seats: Set<Seat>;
+  seats: Seat[];
+  /** The weeks whose hours it uses, or in which it can cut a rest short. */
+  weeksAffected: SeatsByDriver[];
+}
+
+/** A night shift and the longest rest together reach two dates away. */
+const REACH_DAYS = 2;
+
+function mondaysAffectedBy({ when }: Slot): CalendarDate[] {
+  const { from, to } = widen(oneDay(when.date), REACH_DAYS);
+  return [...new Set([mondayOf(from), mondayOf(to)])];
 }
 
 /** The plan so far. Each of its seats is also a duty in the roster, where the rulebook sees it. */
 export class Draft {
   private readonly openSlots = new Map<Slot, OpenSlot>();
-  private readonly seatsByDriver = new Map<RosterDriver, readonly Seat[]>();
+  private readonly weeks = new Map<CalendarDate, SeatsByDriver>();
 
   constructor(readonly roster: Roster) {}
 
@@ -30,7 +47,8 @@ export class Draft {
       .map((uid) => this.roster.driver(uid))
       .filter((driver) => !obstacles.between(driver, slot));
     const alreadyWorking = workingIn(slot, this.roster).length;
-    this.openSlots.set(slot, { candidates, alreadyWorking, seats: new Set() });
+    const weeksAffected = mondaysAffectedBy(slot).map((monday) => this.week(monday));
+    this.openSlots.set(slot, { candidates, alreadyWorking, seats: [], weeksAffected });
   }
 
   /** The rule's drivers whom only the draft's own seats could keep from the slot. */
@@ -38,51 +56,85 @@ export class Draft {
     return this.opened(slot).candidates;
   }
 
+  seatsIn(slot: Slot): readonly Seat[] {
+    return this.opened(slot).seats;
+  }
+
+  /** Every seat of the driver's that may bear on whether they can take the slot. */
+  seatsAround(driver: RosterDriver, slot: Slot): readonly Seat[] {
+    const [first = [], second] = slot.when.weeks.map(({ monday }) =>
+      this.weeks.get(monday)?.get(driver),
+    );
+    return second ? [...first, ...second.filter((seat) => !first.includes(seat))] : first;
+  }
+
   /** How many drivers work the slot, with saved shifts or in the draft. */
   staffed(slot: Slot): number {
     const { alreadyWorking, seats } = this.opened(slot);
-    return alreadyWorking + seats.size;
+    return alreadyWorking + seats.length;
   }
 
-  isShort(slot: Slot): boolean {
-    return this.staffed(slot) < slot.rule.minDrivers;
+  /** Whether the slot has fewer drivers than this, and a candidate who is not yet one of them. */
+  canGrow(slot: Slot, target: number): boolean {
+    const { candidates, alreadyWorking, seats } = this.opened(slot);
+    return alreadyWorking + seats.length < target && seats.length < candidates.length;
   }
 
-  hasRoom(slot: Slot): boolean {
-    return this.staffed(slot) < slot.rule.maxDrivers;
+  /** Adds a candidate's seat if the rulebook allows it. */
+  tryAdd(seat: Seat): boolean {
+    if (firstBreach(seat.duty, this.roster)) return false;
+    this.add(seat);
+    return true;
   }
 
-  seatsIn(slot: Slot): Seat[] {
-    return [...this.opened(slot).seats];
+  /** Whether the rulebook would allow the new seats once the old ones were gone. */
+  allows(oldSeats: readonly Seat[], newSeats: readonly Seat[]): boolean {
+    const allowed: Duty[] = [];
+    for (const { duty } of oldSeats) this.roster.remove(duty);
+    for (const { duty } of newSeats) {
+      if (firstBreach(duty, this.roster)) break;
+      this.roster.add(duty);
+      allowed.push(duty);
+    }
+    for (const duty of allowed) this.roster.remove(duty);
+    for (const { duty } of oldSeats) this.roster.add(duty);
+    return allowed.length === newSeats.length;
   }
 
-  seatsOf(driver: RosterDriver): readonly Seat[] {
-    return this.seatsByDriver.get(driver) ?? [];
+  /** Checks nothing: ask `allows` first. */
+  replace(oldSeats: readonly Seat[], newSeats: readonly Seat[]): void {
+    for (const seat of oldSeats) this.remove(seat);
+    for (const seat of newSeats) this.add(seat);
   }
 
-  /** Whether the rulebook lets one of the slot's candidates take it now. */
-  fits(driver: RosterDriver, slot: Slot): boolean {
-    return !firstBreach(dutyIn(slot, driver.uid), this.roster);
+  clear(slot: Slot): void {
+    this.replace([...this.seatsIn(slot)], []);
   }
 
-  add(driver: RosterDriver, slot: Slot): Seat {
-    const seat = { driver, slot, duty: dutyIn(slot, driver.uid) };
-    this.restore(seat);
-    return seat;
-  }
-
-  remove(seat: Seat): void {
-    this.roster.remove(seat.duty);
-    this.opened(seat.slot).seats.delete(seat);
-    const others = this.seatsOf(seat.driver).filter((other) => other !== seat);
-    this.seatsByDriver.set(seat.driver, others);
-  }
-
-  /** Undoes `remove`. */
-  restore(seat: Seat): void {
+  private add(seat: Seat): void {
     this.roster.add(seat.duty);
-    this.opened(seat.slot).seats.add(seat);
-    this.seatsByDriver.set(seat.driver, [...this.seatsOf(seat.driver), seat]);
+    for (const seats of this.listsOf(seat)) seats.push(seat);
+  }
+
+  private remove(seat: Seat): void {
+    this.roster.remove(seat.duty);
+    for (const seats of this.listsOf(seat)) seats.splice(seats.indexOf(seat), 1);
+  }
+
+  private listsOf({ driver, slot }: Seat): Seat[][] {
+    const { seats, weeksAffected } = this.opened(slot);
+    const ofDriver = weeksAffected.map((week) => {
+      const list = week.get(driver) ?? [];
+      week.set(driver, list);
+      return list;
+    });
+    return [seats, ...ofDriver];
+  }
+
+  private week(monday: CalendarDate): SeatsByDriver {
+    const week = this.weeks.get(monday) ?? new Map<RosterDriver, Seat[]>();
+    this.weeks.set(monday, week);
+    return week;
   }
 
   private opened(slot: Slot): OpenSlot {

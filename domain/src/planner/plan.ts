@@ -1,20 +1,26 @@
-import { groupBy } from '../lists/group-by';
+/** The planner's steps, in order. docs/planner.md tells the same story in words. */
 import type { Duty, Roster } from '../schedule/roster';
 import type { ShortSlot } from '../schedule/rule';
-import { withBestVehicle } from '../schedule/rulebook';
 import type { Slot } from '../schedule/slots';
+import { approachMaximums } from './approach-maximums';
 import { Draft } from './draft';
+import { evenOutHours } from './even-hours';
+import { fillWithFreeDrivers, maximumOf, minimumOf } from './fill';
+import { groupsSharingDrivers } from './groups';
+import { meetMinimums } from './meet-minimums';
 import { type Exclusion, Obstacles } from './obstacles';
 import { findShortSlots } from './short-slots';
+import { spreadShortage } from './spread-shortage';
 import { takeTurns } from './take-turns';
+import { giveUsualVehicles } from './usual-vehicles';
 import type { Work } from './work';
 
 export interface PlanRequest {
-  /** Holds every driver of the company. The plan's duties are added to it. */
+  /** Holds every member of the company. The plan's duties are added to it. */
   roster: Roster;
   /** The roster's slots to fill, earliest first. */
   slots: Slot[];
-  /** Slots that will be filled some other time. No top-up takes a driver whom their minimums need. */
+  /** Slots to be filled another time. Drivers whom their minimums need get no optional seat. */
   laterSlots: Slot[];
   exclusions: Exclusion[];
 }
@@ -25,25 +31,86 @@ export interface Plan {
   shortSlots: ShortSlot[];
 }
 
-function* giveUsualVehicles(duties: Duty[], roster: Roster): Work<Duty[]> {
-  const equipped: Duty[] = [];
-  for (const duty of duties) {
-    const withVehicle = withBestVehicle(duty, roster);
-    roster.remove(duty);
-    roster.add(withVehicle);
-    equipped.push(withVehicle);
+function* clear(draft: Draft, slots: Slot[]): Work {
+  for (const slot of slots) {
+    draft.clear(slot);
     yield;
   }
-  return equipped;
+}
+
+/**
+ * A lone rule starts as round-robin, unless that costs a minimum. Gives whether it went without any
+ * conflict, and so is the whole plan.
+ */
+function* tryRoundRobin(draft: Draft, { slots, laterSlots }: PlanRequest): Work<boolean> {
+  const [rule, ...otherRules] = new Set(slots.map((slot) => slot.rule));
+  if (!rule || otherRules.length > 0) return false;
+
+  const nobodySkipped = yield* takeTurns(draft, rule, slots);
+  yield* fillWithFreeDrivers(draft, laterSlots, minimumOf);
+  const leavesShort = [...slots, ...laterSlots].some((slot) =>
+    draft.canGrow(slot, minimumOf(slot)),
+  );
+  if (leavesShort) yield* clear(draft, [...slots, ...laterSlots]);
+  return nobodySkipped && !leavesShort;
+}
+
+function* fillInOrderOfImportance(draft: Draft, { slots, laterSlots }: PlanRequest): Work {
+  yield* meetMinimums(draft, slots);
+  yield* spreadShortage(draft, slots);
+  yield* meetMinimums(draft, laterSlots);
+  yield* approachMaximums(draft, slots);
+  yield* evenOutHours(draft, slots);
+
+  // Moving drivers about may have freed someone for a seat that nobody could take before.
+  yield* spreadShortage(draft, slots);
+  yield* fillWithFreeDrivers(draft, slots, minimumOf);
+  yield* fillWithFreeDrivers(draft, slots, maximumOf);
+}
+
+function* draftOnce(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
+  const { roster, slots, laterSlots } = request;
+  const draft = new Draft(roster);
+  for (const slot of [...slots, ...laterSlots]) {
+    draft.open(slot, obstacles);
+    yield;
+  }
+  if (!slots.some((slot) => draft.canGrow(slot, maximumOf(slot)))) return [];
+
+  const isSettled = yield* tryRoundRobin(draft, request);
+  if (!isSettled) yield* fillInOrderOfImportance(draft, request);
+  yield* clear(draft, laterSlots);
+  return slots.flatMap((slot) => draft.seatsIn(slot)).map((seat) => seat.duty);
+}
+
+/**
+ * A new draft may keep other drivers for the later slots, and so free someone. Drafting until that
+ * stops leaves nothing for a second Generate to add.
+ */
+function* draftUntilDone(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
+  const duties = yield* draftOnce(request, obstacles);
+  if (duties.length === 0 || request.laterSlots.length === 0) return duties;
+  return [...duties, ...(yield* draftUntilDone(request, obstacles))];
 }
 
 /** Fills empty seats, and moves no saved shift. The same request always gives the same plan. */
-export function* planShifts({ roster, slots, exclusions }: PlanRequest): Work<Plan> {
+export function* planShifts(request: PlanRequest): Work<Plan> {
+  const { roster, slots, laterSlots, exclusions } = request;
   const obstacles = new Obstacles(roster, exclusions);
-  const draft = new Draft(roster);
-  for (const slot of slots) draft.open(slot, obstacles);
-  for (const [rule, own] of groupBy(slots, (slot) => slot.rule)) yield* takeTurns(draft, rule, own);
-  const duties = slots.flatMap((slot) => draft.seatsIn(slot)).map((seat) => seat.duty);
+  const rules = new Set([...slots, ...laterSlots].map((slot) => slot.rule));
+
+  let duties: Duty[] = [];
+  for (const group of groupsSharingDrivers(rules)) {
+    const isInGroup = (slot: Slot): boolean => group.has(slot.rule);
+    const part = {
+      ...request,
+      slots: slots.filter(isInGroup),
+      laterSlots: laterSlots.filter(isInGroup),
+    };
+    duties = duties.concat(yield* draftUntilDone(part, obstacles));
+  }
+
+  duties.sort((a, b) => a.when.start - b.when.start);
   return {
     duties: yield* giveUsualVehicles(duties, roster),
     shortSlots: yield* findShortSlots(slots, roster, obstacles),

@@ -1,7 +1,7 @@
 import type { Roster } from '../schedule/roster';
 import type { Rule } from '../schedule/rule';
 import type { Slot } from '../schedule/slots';
-import type { Draft } from './draft';
+import { type Draft, seatFor } from './draft';
 import { hasShiftFor } from './staffing';
 import type { Work } from './work';
 
@@ -32,10 +32,9 @@ export function* takeTurns(draft: Draft, rule: Rule, slots: Slot[]): Work<boolea
 
     const candidates = new Set(draft.candidatesFor(slot));
     for (const uid of lineAfter(lastUid, rule)) {
-      if (!draft.hasRoom(slot)) break;
+      if (draft.staffed(slot) >= rule.maxDrivers) break;
       const driver = roster.driver(uid);
-      if (candidates.has(driver) && draft.fits(driver, slot)) {
-        draft.add(driver, slot);
+      if (candidates.has(driver) && draft.tryAdd(seatFor(driver, slot))) {
         lastUid = uid;
       } else {
         nobodySkipped = false;

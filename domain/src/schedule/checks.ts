@@ -2,7 +2,7 @@
  * One function for each rule about shifts. Each says how the duty breaks its rule, or gives null.
  * The roster must not hold the duty that is being checked.
  */
-import { HOUR_MS } from '../calendar/dates';
+import { DAY_MS, HOUR_MS } from '../calendar/dates';
 import { roundedHours, weekdayName } from '../calendar/labels';
 import { minutesApart, minutesOf, overlaps, type Span } from '../calendar/span';
 import { isUsable, unitLabel, VEHICLE_STATUS_NAMES } from '../fleet/vehicle';
@@ -60,13 +60,18 @@ function isOneWorkingDay(a: Span, b: Span): boolean {
   return Math.max(a.end, b.end) - Math.min(a.start, b.start) <= MAX_DAY_HOURS * HOUR_MS;
 }
 
+/** Further apart than the longest rest or the longest date. It spares the planner slower tests. */
+function isFarFrom(a: Span, b: Span): boolean {
+  return a.start - b.end > DAY_MS || b.start - a.end > DAY_MS;
+}
+
 export function checkRest(duty: Duty, roster: Roster): string | null {
   if (roster.minRestHours === 0) return null;
 
   let minutesThatDate = minutesOf(duty.when);
   let shortestRest = Infinity;
   for (const { when } of roster.driver(duty.driverUid).duties) {
-    if (overlaps(when, duty.when)) continue;
+    if (isFarFrom(when, duty.when) || overlaps(when, duty.when)) continue;
     if (when.date === duty.when.date) minutesThatDate += minutesOf(when);
     else if (!isOneWorkingDay(when, duty.when)) {
       shortestRest = Math.min(shortestRest, minutesApart(when, duty.when));

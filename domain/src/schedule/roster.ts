@@ -50,8 +50,8 @@ export interface RosterFacts {
   absences: Absence[];
 }
 
-function removeFrom<Item>(list: Item[], item: Item): void {
-  list.splice(list.indexOf(item), 1);
+function removeFrom(duties: Duty[] | undefined, duty: Duty): void {
+  duties?.splice(duties.indexOf(duty), 1);
 }
 
 /** Who works when, in which seat and with which vehicle: everything the rulebook looks at. */
@@ -131,13 +131,15 @@ export class Roster {
   }
 
   add(duty: Duty): void {
-    for (const duties of this.listsOf(duty)) duties.push(duty);
+    this.drivers.get(duty.driverUid)?.duties.push(duty);
+    if (duty.vehicleId) this.vehicles.get(duty.vehicleId)?.duties.push(duty);
     this.count(duty, 1);
   }
 
   /** Takes the very object that `add` was given or `dutyOf` returned. */
   remove(duty: Duty): void {
-    for (const duties of this.listsOf(duty)) removeFrom(duties, duty);
+    removeFrom(this.drivers.get(duty.driverUid)?.duties, duty);
+    if (duty.vehicleId) removeFrom(this.vehicles.get(duty.vehicleId)?.duties, duty);
     this.count(duty, -1);
   }
 
@@ -163,12 +165,6 @@ export class Roster {
       this.dutyByShiftId.set(shift.id, duty);
       this.add(duty);
     }
-  }
-
-  private listsOf(duty: Duty): Duty[][] {
-    const driver = this.drivers.get(duty.driverUid);
-    const vehicle = duty.vehicleId ? this.vehicles.get(duty.vehicleId) : undefined;
-    return [driver?.duties, vehicle?.duties].filter((duties) => duties !== undefined);
   }
 
   private count(duty: Duty, change: 1 | -1): void {

@@ -1,0 +1,42 @@
+import type { CalendarDate } from '../calendar/dates';
+import { groupBy } from '../lists/group-by';
+import { sumOf } from '../lists/sum-of';
+import type { Slot } from '../schedule/slots';
+import { fillByChains } from './chains';
+import type { Draft } from './draft';
+import { fillWithFreeDrivers, minimumOf } from './fill';
+import { seededRandom } from './random';
+import { WeekOfSwaps } from './swaps';
+import type { Work } from './work';
+import { mondayOfSlot } from './workload';
+
+// Effort is counted in offers and rounds, never in time, so a slow machine makes the same plan.
+const OFFERS_PER_CANDIDATE = 2;
+const MIN_OFFERS = 2000;
+const MAX_ROUNDS = 12;
+const MAX_FRUITLESS_ROUNDS = 4;
+const SEED = 1;
+
+function* searchWeek(draft: Draft, monday: CalendarDate, slots: Slot[]): Work {
+  const swaps = new WeekOfSwaps(draft, monday, slots, seededRandom(SEED));
+  const candidates = sumOf(slots, (slot) => draft.candidatesFor(slot).length);
+  const offers = Math.max(MIN_OFFERS, OFFERS_PER_CANDIDATE * candidates);
+  const seatsFilled = (): number => sumOf(slots, (slot) => draft.staffed(slot));
+
+  let fruitlessRounds = 0;
+  for (let round = 0; round < MAX_ROUNDS && fruitlessRounds < MAX_FRUITLESS_ROUNDS; round++) {
+    const before = seatsFilled();
+    yield* swaps.shuffle(offers);
+    yield* fillByChains(draft, slots, minimumOf);
+    fruitlessRounds = seatsFilled() > before ? 0 : fruitlessRounds + 1;
+  }
+}
+
+/** Fills as many required seats as it can. Other slots may change drivers, but lose none. */
+export function* meetMinimums(draft: Draft, slots: Slot[]): Work {
+  yield* fillWithFreeDrivers(draft, slots, minimumOf);
+  for (const [monday, week] of groupBy(slots, mondayOfSlot)) {
+    if (week.some((slot) => draft.canGrow(slot, minimumOf(slot))))
+      yield* searchWeek(draft, monday, week);
+  }
+}
