@@ -35,10 +35,13 @@ export function isWholeMember(colleague: Colleague): colleague is Member {
   return 'accountId' in colleague;
 }
 
+/** Three or more digits with any usual punctuation, and perhaps an extension. */
+const PHONE_NUMBER = /^[+( ]*(\d[ ()+./-]*){3,}((x|ext\.?) ?\d+)?$/i;
+
 const details = {
   displayName: field.filledText('Name', 100),
   role: field.choice('Role', ROLES),
-  phone: field.text('Phone', 40).matches(/^[+(\d][\d ()+./-]{2,}((x|ext\.?) ?\d+)?$/i, {
+  phone: field.text('Phone', 40).matches(PHONE_NUMBER, {
     message: 'Enter a phone number such as +1 312 555 0142.',
     excludeEmptyString: true,
   }),

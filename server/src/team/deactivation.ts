@@ -1,12 +1,13 @@
 import type { Member } from '@dutylane/domain/team/member';
-import { arrayContains, eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { arrayContains, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { inCompany, type LockedScope, type Scope } from '../database/scope';
 import { rules, shifts } from '../database/tables/schedule';
-import { invites, members } from '../database/tables/team';
+import { members } from '../database/tables/team';
 import { requests } from '../database/tables/time-off';
 import { invalidField } from '../http/refusal';
 import { cancelShifts } from '../schedule/shift-changes';
 import { loadFutureShifts } from '../schedule/shift-queries';
+import { revokeUnusedInvites } from './invite-changes';
 
 /** A company always keeps one active admin who can sign in. */
 export async function refuseIfLastAdmin(
@@ -56,9 +57,6 @@ export async function releaseMember(scope: LockedScope, { uid }: Member): Promis
     })
     .where(inCompany(scope, rules, arrayContains(rules.driverUids, [uid])));
 
-  const isTheirs = or(eq(invites.memberUid, uid), eq(invites.createdBy, uid));
-  await scope.db
-    .update(invites)
-    .set({ revoked: true })
-    .where(inCompany(scope, invites, isTheirs, isNull(invites.usedBy)));
+  await revokeUnusedInvites(scope, 'memberUid', uid);
+  await revokeUnusedInvites(scope, 'createdBy', uid);
 }

@@ -2,7 +2,7 @@ import { type Page, wholeList } from '@dutylane/domain/api/page';
 import { DAY_MS } from '@dutylane/domain/calendar/dates';
 import { type Invite, INVITE_LIFE_DAYS, type NewInvite } from '@dutylane/domain/team/invite';
 import { Injectable } from '@nestjs/common';
-import { desc, eq, isNull } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 import { CompanyData } from '../database/company-data';
 import { found, only } from '../database/rows';
 import { inCompany, type Write } from '../database/scope';
@@ -10,6 +10,7 @@ import { invites } from '../database/tables/team';
 import type { Caller } from '../http/access';
 import { conflict, invalidField } from '../http/refusal';
 import { expiryAfter, newTypedCode } from '../sign-in/secrets';
+import { revokeUnusedInvites } from './invite-changes';
 import { loadMember } from './member-queries';
 
 /** A member has at most one open personal invite, and only while they have no account. */
@@ -19,10 +20,7 @@ async function makeWayForPersonalInvite(write: Write, uid: string): Promise<void
     throw invalidField('has_account', 'memberUid', `${member.displayName} has already joined.`);
   if (!member.active)
     throw invalidField('driver_inactive', 'memberUid', `${member.displayName} is deactivated.`);
-  await write.db
-    .update(invites)
-    .set({ revoked: true })
-    .where(inCompany(write, invites, eq(invites.memberUid, uid), isNull(invites.usedBy)));
+  await revokeUnusedInvites(write, 'memberUid', uid);
 }
 
 @Injectable()

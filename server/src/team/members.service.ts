@@ -10,15 +10,16 @@ import type {
 import { can } from '@dutylane/domain/team/permissions';
 import { compareNames } from '@dutylane/domain/text/compare-names';
 import { Injectable } from '@nestjs/common';
-import { eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { withdrawResetCode } from '../accounts/reset-codes';
 import { CompanyData } from '../database/company-data';
 import { nextVersion, only } from '../database/rows';
 import { inCompany, type Write } from '../database/scope';
-import { invites, members } from '../database/tables/team';
+import { members } from '../database/tables/team';
 import { loadVehicle } from '../fleet/vehicle-queries';
 import type { Caller } from '../http/access';
 import { refuseIfLastAdmin, releaseMember } from './deactivation';
+import { matchInviteToRole, revokeUnusedInvites } from './invite-changes';
 import { loadMember } from './member-queries';
 
 const NAME_COLUMNS = { uid: members.uid, displayName: members.displayName, active: members.active };
@@ -51,23 +52,8 @@ async function saveMember(
 /** Keeps codes that were handed out under the old role from giving more than the new one allows. */
 async function followRoleChange(write: Write, member: Member): Promise<void> {
   await withdrawResetCode(write.db, member.accountId);
-  const isUnused = isNull(invites.usedBy);
-  await write.db
-    .update(invites)
-    .set({ role: member.role })
-    .where(inCompany(write, invites, eq(invites.memberUid, member.uid), isUnused));
-  await write.db
-    .update(invites)
-    .set({ revoked: true })
-    .where(
-      inCompany(
-        write,
-        invites,
-        eq(invites.createdBy, member.uid),
-        eq(invites.role, 'admin'),
-        isUnused,
-      ),
-    );
+  await matchInviteToRole(write, member);
+  await revokeUnusedInvites(write, 'createdBy', member.uid);
 }
 
 @Injectable()
