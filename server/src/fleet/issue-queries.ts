@@ -1,4 +1,4 @@
-import type { Issue } from '@dutylane/domain/fleet/issue';
+import { isGrounding, type Issue } from '@dutylane/domain/fleet/issue';
 import { can } from '@dutylane/domain/team/permissions';
 import { eq, ne, or, type SQL } from 'drizzle-orm';
 import { found } from '../database/rows';
@@ -29,4 +29,10 @@ export function loadIssues(view: View, ...conditions: (SQL | undefined)[]): Prom
 
 export async function loadIssue(view: View, id: string): Promise<Issue> {
   return found(await loadIssues(view, eq(issues.id, id)), 'issue');
+}
+
+/** The issues that are a reason to keep the vehicle off the road. */
+export async function loadGroundingIssues(view: View, vehicleId: string): Promise<Issue[]> {
+  const unresolved = await loadIssues(view, eq(issues.vehicleId, vehicleId), isUnresolved);
+  return unresolved.filter(isGrounding);
 }

@@ -23,7 +23,7 @@ import { insertExpense } from './expense-changes';
 import { addNote, moveIssue, noteBy } from './issue-changes';
 import { asSeenBy, isUnresolved, isVisibleTo, loadIssue } from './issue-queries';
 import { loadVehicle } from './vehicle-queries';
-import { returnToService, takeOffTheRoad } from './vehicle-status';
+import { returnAfterRepair, takeOffTheRoad } from './vehicle-status';
 
 function filtersOf({ vehicleId, reportedBy, resolved }: IssueQuery): (SQL | undefined)[] {
   const filters = [
@@ -118,7 +118,7 @@ export class IssuesService {
         });
       }
       if (closing.returnToService)
-        await returnToService(write, await loadVehicle(write, vehicleId));
+        await returnAfterRepair(write, await loadVehicle(write, vehicleId));
       return issue;
     });
   }

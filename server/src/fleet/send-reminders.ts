@@ -1,13 +1,15 @@
 import { fullDateLabel } from '@dutylane/domain/calendar/labels';
 import {
+  DUE_FIELDS,
+  DUE_KINDS,
   dueDatesOf,
   dueLabel,
   isReminderOwed,
   stagesReached,
 } from '@dutylane/domain/fleet/due-dates';
-import { unitLabel } from '@dutylane/domain/fleet/vehicle';
+import { unitLabel, type Vehicle } from '@dutylane/domain/fleet/vehicle';
 import { groupBy } from '@dutylane/domain/lists/group-by';
-import { sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { membersWith } from '../alerts/new-alert';
 import { inBatches } from '../database/rows';
 import { inCompany, type LockedScope } from '../database/scope';
@@ -59,4 +61,23 @@ export async function sendReminders(scope: LockedScope): Promise<void> {
     }
   }
   await recordSent(scope, sent);
+}
+
+/** Only a real change of a date starts its stages again. */
+export async function resetReminders(
+  scope: LockedScope,
+  before: Vehicle,
+  after: Vehicle,
+): Promise<void> {
+  const changed = DUE_KINDS.filter((kind) => before[DUE_FIELDS[kind]] !== after[DUE_FIELDS[kind]]);
+  await scope.db
+    .delete(reminders)
+    .where(
+      inCompany(
+        scope,
+        reminders,
+        eq(reminders.vehicleId, after.id),
+        inArray(reminders.kind, changed),
+      ),
+    );
 }

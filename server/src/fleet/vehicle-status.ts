@@ -8,14 +8,13 @@ import {
 import { eq } from 'drizzle-orm';
 import { only } from '../database/rows';
 import type { Write } from '../database/scope';
-import { issues } from '../database/tables/issues';
 import { shifts } from '../database/tables/schedule';
 import { vehicles } from '../database/tables/vehicles';
 import { conflict, invalidField } from '../http/refusal';
 import { tellDrivers } from '../schedule/shift-alerts';
 import { loadUnfinishedShifts } from '../schedule/shift-queries';
 import { addNote } from './issue-changes';
-import { isUnresolved, loadIssues } from './issue-queries';
+import { loadGroundingIssues } from './issue-queries';
 
 /** No edit can set the status, so it leaves the version alone and never makes an edit stale. */
 async function setStatus(write: Write, vehicle: Vehicle, status: VehicleStatus): Promise<Vehicle> {
@@ -34,7 +33,7 @@ export async function takeOffTheRoad(
   status: 'out_of_service' | 'retired',
   alreadyTold: string[] = [],
 ): Promise<Vehicle> {
-  if (isUsable(vehicle)) {
+  if (vehicle.status !== status) {
     const stranded = await loadUnfinishedShifts(write, eq(shifts.vehicleId, vehicle.id));
     const title = `${unitLabel(vehicle)} is ${VEHICLE_STATUS_NAMES[status].toLowerCase()}`;
     tellDrivers(
@@ -55,12 +54,7 @@ export async function returnToService(
   if (isUsable(vehicle)) return vehicle;
   const returned = await setStatus(write, vehicle, 'active');
 
-  const grounding = await loadIssues(
-    write,
-    eq(issues.vehicleId, vehicle.id),
-    eq(issues.severity, 'high'),
-    isUnresolved,
-  );
+  const grounding = await loadGroundingIssues(write, vehicle.id);
   if (grounding.length > 0 && !reason) {
     const message = `${unitLabel(vehicle)} has an unresolved high-severity issue. Say why it is safe to drive.`;
     throw invalidField('reason_required', 'reason', message);
@@ -70,4 +64,14 @@ export async function returnToService(
   const planned = await loadUnfinishedShifts(write, eq(shifts.vehicleId, vehicle.id));
   tellDrivers(write, planned, `${unitLabel(vehicle)} is back in service`);
   return returned;
+}
+
+/** Closing a repair takes no reason, so it cannot overrule another high-severity issue. */
+export async function returnAfterRepair(write: Write, vehicle: Vehicle): Promise<void> {
+  const grounding = await loadGroundingIssues(write, vehicle.id);
+  if (vehicle.status === 'out_of_service' && grounding.length > 0) {
+    const message = `${unitLabel(vehicle)} has another high-severity issue, so it cannot return to service yet.`;
+    throw invalidField('still_unsafe', 'returnToService', message);
+  }
+  await returnToService(write, vehicle);
 }

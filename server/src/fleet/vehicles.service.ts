@@ -16,6 +16,7 @@ import { vehicles } from '../database/tables/vehicles';
 import type { Caller } from '../http/access';
 import { invalidField } from '../http/refusal';
 import { isUnresolved } from './issue-queries';
+import { resetReminders } from './send-reminders';
 import { isNotRetired, loadVehicle, loadVehicles } from './vehicle-queries';
 import { returnToService, takeOffTheRoad } from './vehicle-status';
 
@@ -75,13 +76,15 @@ export class VehiclesService {
       const version = nextVersion(vehicle, edit.version);
       if (edit.unitNumber && vehicle.status !== 'retired')
         await refuseIfUnitTaken(write, edit.unitNumber, id);
-      return only(
+      const saved = only(
         await write.db
           .update(vehicles)
           .set({ ...edit, version })
           .where(eq(vehicles.id, id))
           .returning(),
       );
+      await resetReminders(write, vehicle, saved);
+      return saved;
     });
   }
 

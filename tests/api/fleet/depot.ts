@@ -1,0 +1,13 @@
+import { newAdmin, newColleague } from '../../support/people';
+import { addVehicle } from '../../support/records';
+
+/** A company with one person in each role, and unit 12. */
+export async function newDepot(server) {
+  const admin = await newAdmin(server);
+  const [manager, driver, vehicle] = await Promise.all([
+    newColleague(admin, { role: 'fleet', name: 'Marcus Webb' }),
+    newColleague(admin),
+    addVehicle(admin, { unitNumber: '12' }),
+  ]);
+  return { admin, manager, driver, vehicleId: vehicle.id };
+}
