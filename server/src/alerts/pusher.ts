@@ -10,6 +10,7 @@ const SENDS_AT_ONCE = 4;
 @Injectable()
 export class Pusher implements BeforeApplicationShutdown {
   private readonly underway = new Set<Promise<void>>();
+  private stopping = false;
 
   constructor(
     private readonly gateway: PushGateway,
@@ -22,20 +23,25 @@ export class Pusher implements BeforeApplicationShutdown {
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    this.stopping = true;
     await Promise.all(this.underway);
   }
 
   private async sendAll(pushes: Push[]): Promise<void> {
     for (const batch of inBatches(pushes, SENDS_AT_ONCE)) {
-      await Promise.all(batch.map((push) => this.send(push)));
+      const wereSent = await Promise.all(batch.map((push) => this.trySend(push)));
+      // With the relay down, hundreds of timeouts in a row would hold up a restart for minutes.
+      if (this.stopping && !wereSent.includes(true)) return;
     }
   }
 
-  private async send({ uid, title, body, target }: Push): Promise<void> {
+  private async trySend({ uid, title, body, target }: Push): Promise<boolean> {
     try {
       await this.gateway.send(uid, title, body, target);
+      return true;
     } catch (error) {
       this.log.error(loggable(error), 'push failed');
+      return false;
     }
   }
 }

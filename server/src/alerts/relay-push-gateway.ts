@@ -1,5 +1,6 @@
 import { APP_ID } from '@dutylane/domain/accounts/account';
 import type { AlertTarget } from '@dutylane/domain/alerts/alert';
+import { validate } from '@dutylane/domain/api/validate';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import * as yup from 'yup';
 import { type Database, inTransaction } from '../database/database';
@@ -66,7 +67,7 @@ export class RelayPushGateway implements PushGateway {
       // expo-notifications reads a notification's data from under `body`.
       data: { body: { target } },
     }));
-    await this.post(`${this.relayUrl.replace(/\/(api\/push)?$/, '')}/api/push`, notifications);
+    await this.post(`${this.relayUrl.replace(/(\/api\/push)?\/?$/, '')}/api/push`, notifications);
   }
 
   private async post(url: string, notifications: object[]): Promise<void> {
@@ -75,11 +76,16 @@ export class RelayPushGateway implements PushGateway {
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify({ notifications }),
       signal: AbortSignal.timeout(this.timeoutMs),
+    }).catch((error: Error) => {
+      throw error.name === 'TimeoutError' ? new PushFailure('timeout') : error;
     });
     if (!response.ok) throw new PushFailure(`status_${response.status}`);
 
+    const answer = validate(relayAnswerSchema, await response.json().catch(() => null));
+    if (!answer.valid) throw new PushFailure('unreadable_answer');
+
     // The relay answers 200 even when sends fail.
-    const { counts, logs } = relayAnswerSchema.validateSync(await response.json());
+    const { counts, logs } = answer.value;
     if (logs?.some((entry) => entry.type === 'failed-push')) throw new PushFailure('token_failed');
     if (counts < notifications.length) throw new PushFailure('short_count');
   }
