@@ -107,8 +107,10 @@ export function choice<Value extends string>(
 
 /** Forms and query strings send numbers as text, and some keypads have only a decimal comma. */
 function typedNumber(typed: string): number | null {
-  if (typed.trim() === '') return null;
-  return Number(typed.replace(/,(\d{1,2})$/, '.$1'));
+  const figures = typed.trim().replace(/,(\d{1,2})$/, '.$1');
+  if (figures === '') return null;
+  // Number() alone would also read "0x10" and "1e3".
+  return /^-?[\d.]+$/.test(figures) ? Number(figures) : NaN;
 }
 
 function number(label: string): yup.NumberSchema {
@@ -152,11 +154,15 @@ export function setOf<Item>(
   item: yup.Schema<Item>,
   maxLength: number,
 ): ListSchema<Item> {
+  // Entries are compared as they are read, so 1 and "1" are repeats.
+  const withoutRepeats = (list: unknown[]): unknown[] => [
+    ...new Set(list.map((entry) => item.cast(entry, { assert: false }))),
+  ];
   return yup
     .array()
     .of(item)
     .label(label)
-    .transform((list: unknown) => (Array.isArray(list) ? [...new Set<unknown>(list)] : list))
+    .transform((list: unknown) => (Array.isArray(list) ? withoutRepeats(list) : list))
     .typeError('${path} must be a list.')
     .max(maxLength);
 }
