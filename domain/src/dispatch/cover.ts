@@ -1,12 +1,13 @@
 import * as yup from 'yup';
 import * as field from '../api/fields';
-import { HOUR_MS, MINUTE_MS, mondayOf } from '../calendar/dates';
+import { violation } from '../api/problem';
+import { type CalendarDate, HOUR_MS, MINUTE_MS, mondayOf } from '../calendar/dates';
 import { roundedHours } from '../calendar/labels';
 import { type Span, spanOfRecord } from '../calendar/span';
-import { MIN_SHIFT_HOURS } from '../schedule/checks';
+import { checkTimeOff, MIN_SHIFT_HOURS } from '../schedule/checks';
 import type { Gap, SlotCoverage } from '../schedule/coverage';
 import type { Duty, Roster } from '../schedule/roster';
-import { checkShift, type ShiftRuleCode } from '../schedule/rulebook';
+import { checkShift, type ShiftRuleCode, type ShiftViolation } from '../schedule/rulebook';
 import { hasEnded } from '../schedule/shift';
 import type { Slot } from '../schedule/slots';
 import { type ShiftTimes, timingOfSpan } from '../schedule/timing';
@@ -16,10 +17,13 @@ import { compareNames } from '../text/compare-names';
  * A stand-in fills time that somebody left empty, so they add nobody to the road. But whoever
  * worked the rest of the slot still holds a seat in it, and that must not block the cover.
  */
-export const WAIVED_FOR_COVER: ShiftRuleCode[] = ['max_drivers'];
+const WAIVED_FOR_COVER: ShiftRuleCode[] = ['max_drivers'];
 
 /** The shift that a stand-in would work. */
-export type Vacancy = Omit<Duty, 'driverUid' | 'vehicleId'>;
+export interface Vacancy extends Pick<Duty, 'ruleId' | 'when'> {
+  /** The date of the slot or shift that it is part of. After midnight, that is the day before. */
+  workDate: CalendarDate;
+}
 
 export interface Candidate {
   uid: string;
@@ -50,7 +54,7 @@ export function nextGap(slot: SlotCoverage, now: Date): Gap | undefined {
 
 /** Cover starts no earlier than now, and lasts at least as long as the shortest shift. */
 export function vacancyFor(
-  uncovered: Span,
+  uncovered: Span & { workDate: CalendarDate },
   slot: Slot | undefined,
   now: Date,
   timezone: string,
@@ -61,22 +65,34 @@ export function vacancyFor(
   return {
     ruleId: isWholeSlot ? slot.rule.id : null,
     when: timingOfSpan({ start, end }, timezone),
+    workDate: uncovered.workDate,
   };
 }
 
 export function vacancyIn(gap: Gap, slot: Slot, now: Date, timezone: string): Vacancy {
-  return vacancyFor(spanOfRecord(gap), slot, now, timezone);
+  return vacancyFor({ ...spanOfRecord(gap), workDate: slot.when.date }, slot, now, timezone);
 }
 
-function reasonsAgainst(driverUid: string, { ruleId, when }: Vacancy, roster: Roster): string[] {
-  return checkShift({ driverUid, vehicleId: null, ruleId, when }, roster)
-    .filter(({ code }) => !WAIVED_FOR_COVER.includes(code))
-    .map(({ message }) => message);
+export function dutyFilling({ ruleId, when }: Vacancy, driverUid: string): Duty {
+  return { driverUid, vehicleId: null, ruleId, when };
+}
+
+/** Every rule that keeps this member from standing in. */
+export function checkCover(driverUid: string, vacancy: Vacancy, roster: Roster): ShiftViolation[] {
+  const duty = dutyFilling(vacancy, driverUid);
+  const violations = checkShift(duty, roster).filter(
+    ({ code }) => !WAIVED_FOR_COVER.includes(code),
+  );
+  if (violations.length > 0 || vacancy.workDate === duty.when.date) return violations;
+
+  // Whoever has a night off is still off once it passes midnight.
+  const timeOff = checkTimeOff({ ...duty, when: { ...duty.when, date: vacancy.workDate } }, roster);
+  return timeOff ? [violation('time_off', 'date', timeOff)] : [];
 }
 
 export function countAvailable(vacancy: Vacancy, roster: Roster, absentUid: string): number {
   const others = [...roster.drivers.keys()].filter((uid) => uid !== absentUid);
-  return others.filter((uid) => reasonsAgainst(uid, vacancy, roster).length === 0).length;
+  return others.filter((uid) => checkCover(uid, vacancy, roster).length === 0).length;
 }
 
 /** Splits the active members by the rulebook: the rule's own drivers first, then the fewest hours. */
@@ -106,7 +122,7 @@ export function candidatesFor(
 
   const candidates: Candidates = { available: [], unavailable: [] };
   for (const candidate of ranked) {
-    const reasons = reasonsAgainst(candidate.uid, vacancy, roster);
+    const reasons = checkCover(candidate.uid, vacancy, roster).map(({ message }) => message);
     if (reasons.length === 0) candidates.available.push(candidate);
     else candidates.unavailable.push({ reasons, ...candidate });
   }

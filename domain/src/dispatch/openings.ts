@@ -1,8 +1,11 @@
+import type * as yup from 'yup';
+import * as field from '../api/fields';
 import { type DateRange, isWithin } from '../calendar/dates';
 import { dutyIn, dutyOfShift, type Roster } from '../schedule/roster';
 import { checkEdit, firstBreach, type ShiftViolation } from '../schedule/rulebook';
 import { hasStarted, type Shift } from '../schedule/shift';
 import { type ShiftTimes, timesOf } from '../schedule/timing';
+import { slotKeySchema } from './cover';
 
 /** Work that a member may take: a seat in a slot with room, or a shift that a colleague offers. */
 export type Opening = ShiftTimes &
@@ -50,3 +53,10 @@ export function openingsFor(
 
   return [...seats, ...offers];
 }
+
+/** The times, if given, are those that were shown, so a rule that has changed since is noticed. */
+export const seatSchema = slotKeySchema.shape({
+  startTime: field.time('Start time'),
+  endTime: field.time('End time'),
+});
+export type Seat = yup.InferType<typeof seatSchema>;

@@ -1,6 +1,8 @@
-import type { CalendarDate, ClockTime } from '../calendar/dates';
+import type { Page } from '../api/page';
+import { type CalendarDate, type ClockTime, type DateRange, datesIn } from '../calendar/dates';
 import { overlaps, type Span, spanOfRecord } from '../calendar/span';
-import { localTime } from '../calendar/zone';
+import { localDate, localTime } from '../calendar/zone';
+import { groupBy } from '../lists/group-by';
 import { sumOf } from '../lists/sum-of';
 import type { Slot } from './slots';
 import { type ShiftTimes, timesOf } from './timing';
@@ -31,6 +33,11 @@ export interface SlotCoverage extends ShiftTimes {
   gaps: Gap[];
 }
 
+export interface CoveragePage extends Page<SlotCoverage> {
+  /** The distinct drivers whose shifts start on each date, for the days that have no slot. */
+  driversByDate: Record<CalendarDate, number>;
+}
+
 export interface SlotKey {
   ruleId: string;
   date: CalendarDate;
@@ -38,6 +45,21 @@ export interface SlotKey {
 
 export function crewOf(shift: { driverUid: string; start: string; end: string }): Crew {
   return { ...spanOfRecord(shift), driverUids: [shift.driverUid] };
+}
+
+function countDrivers(crews: Crew[]): number {
+  return new Set(crews.flatMap((crew) => crew.driverUids)).size;
+}
+
+export function driversByDate(
+  range: DateRange,
+  crews: Crew[],
+  timezone: string,
+): Record<CalendarDate, number> {
+  const crewsByDate = groupBy(crews, (crew) => localDate(crew.start, timezone));
+  return Object.fromEntries(
+    datesIn(range).map((date) => [date, countDrivers(crewsByDate.get(date) ?? [])]),
+  );
 }
 
 function stretchesBelowMinimum({ when, rule }: Slot, crews: Crew[]): Span[] {
@@ -61,7 +83,7 @@ function stretchesBelowMinimum({ when, rule }: Slot, crews: Crew[]): Span[] {
 
 export function coverageOf(slot: Slot, allCrews: Crew[], timezone: string): SlotCoverage {
   const crews = allCrews.filter((crew) => overlaps(crew, slot.when));
-  const covered = new Set(crews.flatMap((crew) => crew.driverUids)).size;
+  const covered = countDrivers(crews);
   return {
     ...timesOf(slot.when),
     ruleId: slot.rule.id,

@@ -1,5 +1,5 @@
 import { type CalendarDate, type DateRange, datesIn, weekdayOf } from '../calendar/dates';
-import { minutesApart, overlaps, sharedMinutes } from '../calendar/span';
+import { minutesApart, overlaps, sharedMinutes, type Span } from '../calendar/span';
 import type { Rule } from './rule';
 import { type Timing, timingOf } from './timing';
 
@@ -9,10 +9,13 @@ export interface Slot {
   when: Timing;
 }
 
+export function isInForce(rule: Pick<Rule, 'validFrom' | 'validTo'>, date: CalendarDate): boolean {
+  return rule.validFrom <= date && (rule.validTo === null || date <= rule.validTo);
+}
+
 export function runsOn(rule: Rule, date: CalendarDate, holidays: readonly CalendarDate[]): boolean {
   return (
-    rule.validFrom <= date &&
-    (rule.validTo === null || date <= rule.validTo) &&
+    isInForce(rule, date) &&
     rule.weekdays.includes(weekdayOf(date)) &&
     (rule.runsOnHolidays || !holidays.includes(date))
   );
@@ -38,11 +41,16 @@ export function slotsIn(range: DateRange, { timezone, rules, holidays }: SlotCal
     .sort((a, b) => a.when.start - b.when.start);
 }
 
+export function mostOverlappedSlot(span: Span, slots: readonly Slot[]): Slot | undefined {
+  const [mostOverlapped] = slots
+    .filter((slot) => overlaps(slot.when, span))
+    .sort((a, b) => sharedMinutes(b.when, span) - sharedMinutes(a.when, span));
+  return mostOverlapped;
+}
+
 /** The seat of a shift that has no slot of its own: where it overlaps most, else nearest that date. */
 export function closestSlot(when: Timing, slots: readonly Slot[]): Slot | undefined {
-  const [mostOverlapped] = slots
-    .filter((slot) => overlaps(slot.when, when))
-    .sort((a, b) => sharedMinutes(b.when, when) - sharedMinutes(a.when, when));
+  const mostOverlapped = mostOverlappedSlot(when, slots);
   if (mostOverlapped) return mostOverlapped;
 
   const [nearest] = slots

@@ -1,25 +1,28 @@
 import { oneDay, widen } from '@dutylane/domain/calendar/dates';
-import { overlaps, spanOfRecord } from '@dutylane/domain/calendar/span';
-import { type Vacancy, WAIVED_FOR_COVER } from '@dutylane/domain/dispatch/cover';
+import { sharedMinutes, spanOfRecord } from '@dutylane/domain/calendar/span';
+import { checkCover, dutyFilling, type Vacancy } from '@dutylane/domain/dispatch/cover';
 import { checkShift, withBestVehicle } from '@dutylane/domain/schedule/rulebook';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { not } from 'drizzle-orm';
 import type { Scope, Write } from '../database/scope';
-import { notFound, refuseIfAny } from '../http/refusal';
+import { notFound } from '../http/refusal';
 import { loadRoster } from '../schedule/load-roster';
 import { tellDrivers } from '../schedule/shift-alerts';
 import { insertShift, overrideColumns } from '../schedule/shift-changes';
+import { refuseOutright } from '../schedule/shift-judging';
 import { isScheduled, loadShifts, startsIn } from '../schedule/shift-queries';
 
-/** The vehicles of the cancelled shifts that left this time empty. */
+/** The vehicles of the cancelled shifts that left this time empty, the closest match first. */
 async function loadIdleVehicleIds(scope: Scope, { when }: Vacancy): Promise<string[]> {
   const cancelled = await loadShifts(
     scope,
     not(isScheduled),
     startsIn(widen(oneDay(when.date), 1)),
   );
+  const minutesLeftEmpty = (shift: Shift): number => sharedMinutes(spanOfRecord(shift), when);
   return cancelled
-    .filter((shift) => overlaps(spanOfRecord(shift), when))
+    .filter((shift) => minutesLeftEmpty(shift) > 0)
+    .sort((a, b) => minutesLeftEmpty(b) - minutesLeftEmpty(a))
     .flatMap((shift) => shift.vehicleId ?? []);
 }
 
@@ -39,15 +42,10 @@ export async function assignCover(
   });
   if (!roster.drivers.has(driverUid)) throw notFound('member');
 
-  const duty = withBestVehicle({ ...vacancy, driverUid, vehicleId: null }, roster, vehicleIds);
-  const violations = checkShift(duty, roster);
-  refuseIfAny(
-    violations
-      .filter(({ code }) => !WAIVED_FOR_COVER.includes(code))
-      .map((violation) => ({ ...violation, overridable: false })),
-  );
+  refuseOutright(checkCover(driverUid, vacancy, roster));
 
-  const waived = violations.map(({ code }) => code);
+  const duty = withBestVehicle(dutyFilling(vacancy, driverUid), roster, vehicleIds);
+  const waived = checkShift(duty, roster).map(({ code }) => code);
   const shift = await insertShift(write, duty, {
     source: 'manager',
     ...overrideColumns(write, waived),

@@ -19,8 +19,8 @@ import { loadRequests, touches } from '../time-off/request-queries';
 
 async function slotItems(scope: Scope, range: DateRange): Promise<AttentionItem[]> {
   // Last night's slot may still be running.
-  const slots = await loadCoverage(scope, { ...range, from: addDays(range.from, -1) });
-  return slots
+  const coverage = await loadCoverage(scope, { ...range, from: addDays(range.from, -1) });
+  return coverage.items
     .filter((slot) => nextGap(slot, scope.now))
     .map((slot) => ({ kind: 'slot', date: slot.date, slot }));
 }

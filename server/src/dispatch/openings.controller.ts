@@ -1,9 +1,7 @@
 import type { Page } from '@dutylane/domain/api/page';
 import { dateRangeSchema } from '@dutylane/domain/api/queries';
 import type { DateRange } from '@dutylane/domain/calendar/dates';
-import { slotKeySchema } from '@dutylane/domain/dispatch/cover';
-import type { Opening } from '@dutylane/domain/dispatch/openings';
-import type { SlotKey } from '@dutylane/domain/schedule/coverage';
+import { type Opening, type Seat, seatSchema } from '@dutylane/domain/dispatch/openings';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { Controller, Get, Post } from '@nestjs/common';
 import { Allow, type Caller, Sender } from '../http/access';
@@ -25,8 +23,8 @@ export class OpeningsController {
 
   @Post('openings/take')
   @Allow('company.use')
-  takeSeat(@Sender() caller: Caller, @ValidBody(slotKeySchema) slot: SlotKey): Promise<Shift> {
-    return this.openings.takeSeat(caller, slot);
+  takeSeat(@Sender() caller: Caller, @ValidBody(seatSchema) seat: Seat): Promise<Shift> {
+    return this.openings.takeSeat(caller, seat);
   }
 
   @Action('shifts/:id/offer')

@@ -1,11 +1,16 @@
 import { type Page, wholeList } from '@dutylane/domain/api/page';
 import { type DateRange, oneDay } from '@dutylane/domain/calendar/dates';
-import { checkHandOver, type Opening, openingsFor } from '@dutylane/domain/dispatch/openings';
-import type { SlotKey } from '@dutylane/domain/schedule/coverage';
+import {
+  checkHandOver,
+  type Opening,
+  openingsFor,
+  type Seat,
+} from '@dutylane/domain/dispatch/openings';
 import { dutyIn } from '@dutylane/domain/schedule/roster';
 import { checkShift, withBestVehicle } from '@dutylane/domain/schedule/rulebook';
 import { hasStarted, type Shift } from '@dutylane/domain/schedule/shift';
-import { shiftLabel } from '@dutylane/domain/schedule/timing';
+import type { Slot } from '@dutylane/domain/schedule/slots';
+import { clockLabel, shiftLabel } from '@dutylane/domain/schedule/timing';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { membersWith } from '../alerts/new-alert';
@@ -17,7 +22,7 @@ import type { Caller } from '../http/access';
 import { conflict, invalidField, notAllowed, notFound } from '../http/refusal';
 import { loadRoster } from '../schedule/load-roster';
 import { insertShift, updateShift } from '../schedule/shift-changes';
-import { settle } from '../schedule/shift-judging';
+import { refuseOutright } from '../schedule/shift-judging';
 import {
   loadFutureShifts,
   loadScheduledShift,
@@ -37,6 +42,14 @@ async function tellOfHandOver(write: Write, shift: Shift): Promise<void> {
   });
 }
 
+function refuseIfOutdated(seat: Seat, { when }: Slot, now: Date): void {
+  if (when.start <= now.getTime()) throw conflict('slot_started', 'This slot has already started.');
+  const { startTime = when.startTime, endTime = when.endTime } = seat;
+  if (startTime !== when.startTime || endTime !== when.endTime) {
+    throw conflict('slot_changed', `This slot now runs ${clockLabel(when)}.`);
+  }
+}
+
 @Injectable()
 export class OpeningsService {
   constructor(private readonly data: CompanyData) {}
@@ -48,20 +61,19 @@ export class OpeningsService {
     return wholeList(openingsFor(caller.member.uid, { range, offered, now: view.now }, roster));
   }
 
-  takeSeat(caller: Caller, { ruleId, date }: SlotKey): Promise<Shift> {
+  takeSeat(caller: Caller, seat: Seat): Promise<Shift> {
     return this.data.write(caller, async (write) => {
-      const roster = await loadRoster(write, oneDay(date), { driverUids: [write.member.uid] });
-      const slot = roster.slotOf(ruleId, date);
+      const roster = await loadRoster(write, oneDay(seat.date), { driverUids: [write.member.uid] });
+      const slot = roster.slotOf(seat.ruleId, seat.date);
       if (!slot) throw notFound('slot');
-      if (slot.when.start <= write.now.getTime())
-        throw conflict('slot_started', 'This slot has already started.');
+      refuseIfOutdated(seat, slot, write.now);
 
       const duty = withBestVehicle(dutyIn(slot, write.member.uid), roster);
       const violations = checkShift(duty, roster);
       if (violations.some(({ code }) => code === 'max_drivers')) {
         throw conflict('seat_taken', 'Someone else took the last seat first.');
       }
-      settle(write, violations);
+      refuseOutright(violations);
       return insertShift(write, duty, { source: 'self' });
     });
   }
@@ -91,7 +103,7 @@ export class OpeningsService {
         throw invalidField('own_shift', null, 'This shift is already yours.');
 
       const roster = await loadRoster(write, oneDay(shift.date), { driverUids: [taker] });
-      settle(write, checkHandOver(shift, taker, roster));
+      refuseOutright(checkHandOver(shift, taker, roster));
 
       await tellOfHandOver(write, shift);
       return updateShift(write, shift, { driverUid: taker, offered: false, pinned: true });

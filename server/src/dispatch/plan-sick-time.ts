@@ -75,7 +75,7 @@ export async function planSickTime(
   const slot = (await loadSlots(scope, oneDay(shift.date))).find(
     ({ rule }) => rule.id === shift.ruleId,
   );
-  const missed = { start, end: Date.parse(shift.end) };
+  const missed = { start, end: Date.parse(shift.end), workDate: shift.date };
   const vacancy = hasEnded(shift, scope.now) ? null : vacancyFor(missed, slot, scope.now, timezone);
   return { driver, type, time, basis, pending, slot, vacancy };
 }

@@ -1,7 +1,6 @@
-import type { Page } from '@dutylane/domain/api/page';
 import { dateRangeSchema } from '@dutylane/domain/api/queries';
 import type { DateRange } from '@dutylane/domain/calendar/dates';
-import type { SlotCoverage } from '@dutylane/domain/schedule/coverage';
+import type { CoveragePage } from '@dutylane/domain/schedule/coverage';
 import { Controller, Get } from '@nestjs/common';
 import { Allow, type Caller, Sender } from '../http/access';
 import { ValidQuery } from '../http/input';
@@ -16,7 +15,7 @@ export class CoverageController {
   list(
     @Sender() caller: Caller,
     @ValidQuery(dateRangeSchema) range: DateRange,
-  ): Promise<Page<SlotCoverage>> {
+  ): Promise<CoveragePage> {
     return this.coverage.list(caller, range);
   }
 }

@@ -33,7 +33,7 @@ async function saveMoves(scope: LockedScope, moved: Shift[]): Promise<void> {
     update ${shifts}
     set start_time = moved."startTime", end_time = moved."endTime",
         starts_at = moved.start, ends_at = moved."end",
-        vehicle_id = moved."vehicleId", version = version + 1
+        vehicle_id = moved."vehicleId", offered = false, version = version + 1
     from json_to_recordset(${JSON.stringify(moved)}) as moved(
       id uuid, "startTime" text, "endTime" text, start timestamptz, "end" timestamptz, "vehicleId" uuid)
     where ${shifts.id} = moved.id`);

@@ -1,11 +1,16 @@
 /** The writes that every feature uses to add, move and cancel shifts. They check no rule themselves. */
+import { rangeOver, widen } from '@dutylane/domain/calendar/dates';
+import { spanOfRecord } from '@dutylane/domain/calendar/span';
 import type { Duty } from '@dutylane/domain/schedule/roster';
 import type { CancelReason, Shift } from '@dutylane/domain/schedule/shift';
+import { mostOverlappedSlot } from '@dutylane/domain/schedule/slots';
 import { timesOf } from '@dutylane/domain/schedule/timing';
 import { eq, sql } from 'drizzle-orm';
 import { inBatches, nextVersion, only } from '../database/rows';
 import { inCompany, isAnyOf, type LockedScope, type Write } from '../database/scope';
 import { shifts, slotExclusions } from '../database/tables/schedule';
+import { isScheduled, loadShifts } from './shift-queries';
+import { loadSlots } from './slot-queries';
 
 type DutyColumns = Pick<
   Shift,
@@ -24,21 +29,48 @@ export function overrideColumns(write: Write, codes: string[]): Partial<Shift> {
   return codes.length > 0 ? { override: [...new Set(codes)], overriddenBy: write.member.uid } : {};
 }
 
+/** A driver has one shift of a rule on a date. A second one in that slot is saved without the rule. */
+async function ruleIdUnlessHeld(
+  scope: LockedScope,
+  { ruleId, date, driverUid }: DutyColumns,
+): Promise<string | null> {
+  if (!ruleId) return null;
+  const thatDay = await loadShifts(
+    scope,
+    isScheduled,
+    eq(shifts.driverUid, driverUid),
+    eq(shifts.date, date),
+  );
+  return thatDay.some((shift) => shift.ruleId === ruleId) ? null : ruleId;
+}
+
 /** Adds a shift that a person placed. */
 export async function insertShift(
   scope: LockedScope,
   duty: Duty,
   details: Pick<Shift, 'source'> & Partial<Shift>,
 ): Promise<Shift> {
-  const row = { ...details, ...columnsOf(duty), companyId: scope.company.id, pinned: true };
+  const columns = columnsOf(duty);
+  const ruleId = await ruleIdUnlessHeld(scope, columns);
+  const row = { ...details, ...columns, ruleId, companyId: scope.company.id, pinned: true };
   return only(await scope.db.insert(shifts).values(row).returning());
 }
 
-/** Records that these drivers left these slots, so that Generate doesn't put them back. */
+/**
+ * Records that these drivers left their slots, so that Generate doesn't put them back.
+ * A shift with no rule leaves the slot that it overlapped most.
+ */
 async function keepOutOfSlots(scope: LockedScope, left: Shift[]): Promise<void> {
-  const rows = left.flatMap(({ companyId, date, ruleId, driverUid }) =>
-    ruleId ? [{ companyId, date, ruleId, driverUid }] : [],
-  );
+  const [firstDate, ...otherDates] = left.map((shift) => shift.date);
+  if (!firstDate) return;
+  const slots = await loadSlots(scope, widen(rangeOver(firstDate, otherDates), 1));
+
+  const rows = left.flatMap((shift) => {
+    const { companyId, driverUid, ruleId, date } = shift;
+    if (ruleId) return [{ companyId, driverUid, ruleId, date }];
+    const slot = mostOverlappedSlot(spanOfRecord(shift), slots);
+    return slot ? [{ companyId, driverUid, ruleId: slot.rule.id, date: slot.when.date }] : [];
+  });
   for (const batch of inBatches(rows))
     await scope.db.insert(slotExclusions).values(batch).onConflictDoNothing();
 }
@@ -48,16 +80,19 @@ export async function updateShift(
   shift: Shift,
   changes: Partial<Shift>,
 ): Promise<Shift> {
-  const saved = only(
+  const after = { ...shift, ...changes };
+  const changesDriver = after.driverUid !== shift.driverUid;
+  const ruleId = changesDriver ? await ruleIdUnlessHeld(scope, after) : after.ruleId;
+  if (changesDriver || after.date !== shift.date || ruleId !== shift.ruleId) {
+    await keepOutOfSlots(scope, [shift]);
+  }
+  return only(
     await scope.db
       .update(shifts)
-      .set({ ...changes, version: nextVersion(shift) })
+      .set({ ...changes, ruleId, version: nextVersion(shift) })
       .where(eq(shifts.id, shift.id))
       .returning(),
   );
-  if (saved.driverUid !== shift.driverUid || saved.ruleId !== shift.ruleId)
-    await keepOutOfSlots(scope, [shift]);
-  return saved;
 }
 
 /** Makes the same change to many shifts. */

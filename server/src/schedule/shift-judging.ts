@@ -32,6 +32,11 @@ export function checkNotPast(write: Write, duty: Duty): Violation[] {
   ];
 }
 
+/** For a suggestion, which not even an admin can override. */
+export function refuseOutright(violations: Violation[]): void {
+  refuseIfAny(stillBlocking(violations, { mayOverride: false, override: [] }));
+}
+
 /** Refuses the save unless an admin overrode every violation. Gives the overridden codes. */
 export function settle(
   write: Write,

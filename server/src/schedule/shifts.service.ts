@@ -33,16 +33,20 @@ import { isScheduled, loadScheduledShift, loadShift, loadShifts, startsIn } from
 
 const NOT_YOURS = 'You can change only the future shifts that you set yourself. Ask an admin.';
 
-/** A shift that moves to another date leaves its rule's slot. */
+/**
+ * A shift that moves to another date leaves its rule's slot. So does a self-set one at new times,
+ * or a driver could take an open seat and carry it into a slot that is full.
+ */
 function dutyAfter(shift: Shift, edit: ShiftEdit, timezone: string): Duty {
   const edited = { ...shift, ...edit };
   const keepsDate = edited.date === shift.date;
   const keepsTimes =
     keepsDate && edited.startTime === shift.startTime && edited.endTime === shift.endTime;
+  const keepsSlot = shift.source === 'self' ? keepsTimes : keepsDate;
   return {
     driverUid: edited.driverUid,
     vehicleId: edited.vehicleId,
-    ruleId: keepsDate ? shift.ruleId : null,
+    ruleId: keepsSlot ? shift.ruleId : null,
     when: keepsTimes ? dutyOfShift(shift, timezone).when : timingOf(edited, timezone),
   };
 }
@@ -115,7 +119,8 @@ export class ShiftsService {
       const saved = await updateShift(write, shift, {
         ...columnsOf(duty),
         ...(overridden.length > 0 && overrideColumns(write, [...shift.override, ...overridden])),
-        ...(changesDriver && { source: 'manager', offered: false }),
+        ...(changesDriver && { source: 'manager' }),
+        offered: shift.offered && !changesTime && !changesDriver,
         pinned: true,
       });
       tellOfEdit(write, shift, saved);

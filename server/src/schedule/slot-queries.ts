@@ -1,6 +1,12 @@
+import { wholeList } from '@dutylane/domain/api/page';
 import { type DateRange, widen } from '@dutylane/domain/calendar/dates';
 import { spanOfRecord } from '@dutylane/domain/calendar/span';
-import { coverageOf, type Crew, type SlotCoverage } from '@dutylane/domain/schedule/coverage';
+import {
+  coverageOf,
+  type CoveragePage,
+  type Crew,
+  driversByDate,
+} from '@dutylane/domain/schedule/coverage';
 import type { Rule } from '@dutylane/domain/schedule/rule';
 import { type Slot, slotsIn } from '@dutylane/domain/schedule/slots';
 import { between, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
@@ -61,8 +67,12 @@ export async function loadCrews(scope: Scope, range: DateRange): Promise<Crew[]>
   return rows.map((row) => ({ ...spanOfRecord(row), driverUids: row.driverUids }));
 }
 
-export async function loadCoverage(scope: Scope, range: DateRange): Promise<SlotCoverage[]> {
+export async function loadCoverage(scope: Scope, range: DateRange): Promise<CoveragePage> {
+  const { timezone } = scope.company;
   const slots = await loadSlots(scope, range);
   const crews = await loadCrews(scope, range);
-  return slots.map((slot) => coverageOf(slot, crews, scope.company.timezone));
+  return {
+    ...wholeList(slots.map((slot) => coverageOf(slot, crews, timezone))),
+    driversByDate: driversByDate(range, crews, timezone),
+  };
 }
