@@ -1,10 +1,4 @@
-import {
-  type CalendarDate,
-  type ClockTime,
-  type DateRange,
-  isWithin,
-  MINUTE_MS,
-} from '../calendar/dates';
+import { type CalendarDate, type DateRange, isWithin, MINUTE_MS } from '../calendar/dates';
 import { overlaps, type Span } from '../calendar/span';
 import { instantAt } from '../calendar/zone';
 import { datesOf, type RequestedTime } from './request';
@@ -16,24 +10,19 @@ export interface Absence extends DateRange {
   hours: Span | null;
 }
 
-function spanFrom(date: CalendarDate, time: ClockTime, hours: number, timezone: string): Span {
-  const start = instantAt(date, time, timezone);
-  return { start, end: start + Math.round(hours * 60) * MINUTE_MS };
-}
+/** A request, saved or not. Only sick time that begins within a shift has `awayUntil`. */
+export type TimeAway = RequestedTime & { awayUntil?: string | null };
 
-/** The hours of a partial request. Null for whole days. */
-export function partialSpan(time: RequestedTime, timezone: string): Span | null {
+/** The hours for which a partial request keeps someone away. Null for whole days. */
+export function partialSpan(time: TimeAway, timezone: string): Span | null {
   if (time.partialHours === null || time.partialStart === null) return null;
-  return spanFrom(time.startDate, time.partialStart, time.partialHours, timezone);
+  const start = instantAt(time.startDate, time.partialStart, timezone);
+  if (time.awayUntil) return { start, end: Date.parse(time.awayUntil) };
+  return { start, end: start + Math.round(time.partialHours * 60) * MINUTE_MS };
 }
 
-export function absenceOf(
-  request: RequestedTime & { driverUid: string; awayUntil?: string | null },
-  timezone: string,
-): Absence {
-  const charged = partialSpan(request, timezone);
-  const hours =
-    charged && request.awayUntil ? { ...charged, end: Date.parse(request.awayUntil) } : charged;
+export function absenceOf(request: TimeAway & { driverUid: string }, timezone: string): Absence {
+  const hours = partialSpan(request, timezone);
   return { driverUid: request.driverUid, ...datesOf(request), hours };
 }
 

@@ -1,7 +1,7 @@
 import { type Violation, violation } from '../api/problem';
 import { overlaps } from '../calendar/span';
 import { sumOf } from '../lists/sum-of';
-import { partialSpan } from './absence';
+import { partialSpan, type TimeAway } from './absence';
 import { tidyHours } from './balance';
 import {
   HOURS_PER_DAY,
@@ -11,37 +11,46 @@ import {
   type TimeOffRequest,
 } from './request';
 
-/** The member's pending and approved requests that share a date with `time`. */
-export function requestsSharingDates(
-  time: Pick<RequestedTime, 'startDate' | 'endDate'>,
-  requests: TimeOffRequest[],
-): TimeOffRequest[] {
-  return requests.filter(
-    (other) =>
-      LIVE_STATUSES.includes(other.status) &&
-      other.startDate <= time.endDate &&
-      time.startDate <= other.endDate,
-  );
+type Dates = Pick<RequestedTime, 'startDate' | 'endDate'>;
+
+function isLive(request: TimeOffRequest): boolean {
+  return LIVE_STATUSES.includes(request.status);
 }
 
-/** Requests may not overlap. Partial ones may share a day, up to a full day's hours in all. */
+function shareADate(a: Dates, b: Dates): boolean {
+  return a.startDate <= b.endDate && b.startDate <= a.endDate;
+}
+
+/** The member's pending and approved requests that share a date with `time`. */
+export function requestsSharingDates(time: Dates, requests: TimeOffRequest[]): TimeOffRequest[] {
+  return requests.filter((other) => isLive(other) && shareADate(time, other));
+}
+
+function clashesWith(time: TimeAway, other: TimeOffRequest, timezone: string): boolean {
+  const hours = partialSpan(time, timezone);
+  const otherHours = partialSpan(other, timezone);
+  if (!hours || !otherHours) return shareADate(time, other);
+  // Sick time takes the rest of a day, around any hours that were already off later in it.
+  if (time.awayUntil && hours.start < otherHours.start) return false;
+  return overlaps(hours, otherHours);
+}
+
+/**
+ * Requests may not overlap. Partial ones may share a day, up to a full day's hours in all.
+ * Their hours can run past midnight, so `requests` must hold those of the dates on either side too.
+ */
 export function checkClashes(
-  time: RequestedTime,
+  time: TimeAway,
   requests: TimeOffRequest[],
   timezone: string,
 ): Violation[] {
-  const sameDates = requestsSharingDates(time, requests);
-  const hours = partialSpan(time, timezone);
-
-  const clash = sameDates.find((other) => {
-    const otherHours = partialSpan(other, timezone);
-    return !hours || !otherHours || overlaps(hours, otherHours);
-  });
+  const clash = requests.find((other) => isLive(other) && clashesWith(time, other, timezone));
   if (clash) {
     const message = `This overlaps the ${clash.status} request for ${requestedTimeLabel(clash)}.`;
     return [violation('overlap', 'startDate', message)];
   }
 
+  const sameDates = requestsSharingDates(time, requests);
   const total = tidyHours(sumOf([time, ...sameDates], (each) => each.partialHours ?? 0));
   if (total <= HOURS_PER_DAY) return [];
   const message = `This makes ${total} of ${HOURS_PER_DAY} hours off that day.`;

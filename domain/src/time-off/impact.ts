@@ -1,3 +1,4 @@
+import { isWithin } from '../calendar/dates';
 import { isSameSpan, overlaps, spanOfRecord } from '../calendar/span';
 import { coverageOf, type Crew } from '../schedule/coverage';
 import type { Shift } from '../schedule/shift';
@@ -25,18 +26,20 @@ export interface SlotOutlook {
   losesShift: boolean;
 }
 
-/** How each slot would stand if the absence were approved. */
+/** How approval would leave the slots on the absence's dates, and any other that loses a shift. */
 export function outlookWith(
   absence: Absence,
   taken: Shift[],
   schedule: { slots: Slot[]; crews: Crew[]; timezone: string },
 ): SlotOutlook[] {
   const crews = crewsAfter(schedule.crews, absence, taken);
-  return schedule.slots.map((slot) => {
-    const coverage = coverageOf(slot, crews, schedule.timezone);
+  return schedule.slots.flatMap((slot) => {
     const losesShift = taken.some((shift) => overlaps(spanOfRecord(shift), slot.when));
+    if (!losesShift && !isWithin(slot.when.date, absence)) return [];
+
+    const coverage = coverageOf(slot, crews, schedule.timezone);
     const isGenerated = slot.when.date <= (slot.rule.lastGeneratedThrough ?? '');
     const unplanned = !isGenerated && !losesShift && coverage.covered === 0;
-    return { slot, coverage: { ...coverage, unplanned }, losesShift };
+    return [{ slot, coverage: { ...coverage, unplanned }, losesShift }];
   });
 }

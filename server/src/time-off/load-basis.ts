@@ -1,5 +1,4 @@
 import { type DateRange, wholeYear, widen, yearOf } from '@dutylane/domain/calendar/dates';
-import { hasRuleEnded } from '@dutylane/domain/schedule/rule';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import type { Member } from '@dutylane/domain/team/member';
 import type { Ledger } from '@dutylane/domain/time-off/balance';
@@ -10,7 +9,7 @@ import { inCompany, type Scope } from '../database/scope';
 import { rules, shifts } from '../database/tables/schedule';
 import { allowances, requests } from '../database/tables/time-off';
 import { isScheduled, loadShifts, startsIn } from '../schedule/shift-queries';
-import { loadHolidayDates, loadRules } from '../schedule/slot-queries';
+import { lastsUntil, loadHolidayDates, loadRules } from '../schedule/slot-queries';
 import { isLive, loadRequests, touches } from './request-queries';
 
 /** The member's allowances, and their live requests in every year that the range touches. */
@@ -35,13 +34,14 @@ export async function loadBasis(
   member: Member,
   range: DateRange,
 ): Promise<RequestBasis> {
-  const ownRules = await loadRules(scope, arrayContains(rules.driverUids, [member.uid]));
+  const ownRules = await loadRules(
+    scope,
+    arrayContains(rules.driverUids, [member.uid]),
+    lastsUntil(range.from),
+  );
   return {
     ...(await loadLedger(scope, member.uid, range)),
-    workWeek: workWeekOf(
-      member,
-      ownRules.filter((rule) => !hasRuleEnded(rule, scope.today)),
-    ),
+    workWeek: workWeekOf(member, ownRules),
     holidays: await loadHolidayDates(scope, range),
     shifts: await loadShiftsAround(scope, member.uid, range),
   };

@@ -1,8 +1,9 @@
 /** Filing and deciding requests. The request routes and the sick call both go through these. */
+import { widen } from '@dutylane/domain/calendar/dates';
 import { dutyOfShift } from '@dutylane/domain/schedule/roster';
 import { timingOfSpan } from '@dutylane/domain/schedule/timing';
 import type { Member } from '@dutylane/domain/team/member';
-import { absenceOf } from '@dutylane/domain/time-off/absence';
+import { absenceOf, type TimeAway } from '@dutylane/domain/time-off/absence';
 import { chargeFor } from '@dutylane/domain/time-off/charge';
 import { checkClashes } from '@dutylane/domain/time-off/clashes';
 import { leftoversOf, shiftsTakenBy } from '@dutylane/domain/time-off/effect';
@@ -26,9 +27,9 @@ import { loadBasis, loadShiftsAround } from './load-basis';
 export async function fileRequest(
   write: Write,
   member: Member,
-  input: NewRequest & { awayUntil?: string | null },
+  input: NewRequest & TimeAway,
 ): Promise<TimeOffRequest> {
-  const basis = await loadBasis(write, member, datesOf(input));
+  const basis = await loadBasis(write, member, widen(datesOf(input), 1));
   refuseIfAny(checkClashes(input, basis.requests, write.company.timezone));
   const row = {
     ...input,

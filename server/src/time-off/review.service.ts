@@ -1,4 +1,4 @@
-import { rangeOver } from '@dutylane/domain/calendar/dates';
+import { rangeOver, widen } from '@dutylane/domain/calendar/dates';
 import { countAvailable, nextGap, vacancyIn } from '@dutylane/domain/dispatch/cover';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { type Absence, absenceOf } from '@dutylane/domain/time-off/absence';
@@ -19,11 +19,10 @@ import { loadLedger, loadShiftsAround } from './load-basis';
 import { isLive, loadRequest, loadType, touches } from './request-queries';
 
 async function loadImpact(scope: Scope, absence: Absence, taken: Shift[]): Promise<SlotImpact[]> {
-  const {
-    now,
-    company: { timezone },
-  } = scope;
-  const range = rangeOver(absence.from, [absence.to, ...taken.map((shift) => shift.date)]);
+  const { now } = scope;
+  const { timezone } = scope.company;
+  // Around midnight, a lost shift can be part of a slot of the date before or after.
+  const range = widen(absence, 1);
   const schedule = {
     slots: await loadSlots(scope, range),
     crews: await loadCrews(scope, range),
