@@ -68,3 +68,26 @@ export async function itemsOf(person, path) {
 
 /** The codes of a refusal's violations. */
 export const violationCodes = (answer) => answer.body.violations.map((violation) => violation.code);
+
+/** A refusal's status and code, as "409 offer_gone". */
+export const refusalOf = (answer) => `${answer.status} ${answer.body.code}`;
+
+/** The fields that a refusal's violations name. */
+export const violationFields = (answer) =>
+  answer.body.violations.map((violation) => violation.field);
+
+/** The scheduled shifts that start on these dates, earliest first. */
+export async function scheduledShifts(person, from = '2027-06-07', to = from) {
+  const shifts = await itemsOf(person, `/shifts?from=${from}&to=${to}`);
+  return shifts.filter((shift) => shift.status === 'scheduled');
+}
+
+export const coverageOn = (person, date = '2027-06-07') =>
+  itemsOf(person, `/coverage?from=${date}&to=${date}`);
+
+/** A rule for the week of June 7 alone, with its shifts generated. */
+export async function addGeneratedWeek(admin, fields) {
+  const rule = await addRule(admin, { validFrom: '2027-06-07', validTo: '2027-06-13', ...fields });
+  await admin.post(`/rules/${rule.id}/generate`);
+  return rule;
+}
