@@ -11,13 +11,13 @@ const BACK = [{ text: 'Back', href: '/account' }];
 export const ACCOUNT_PAGE: FormPage = {
   title: 'Your account',
   paragraphs: [
-    'You can do these here even if your company has deactivated you.',
+    'You can leave your company or delete your account here, even if you have been deactivated.',
     'The last admin of a company first makes someone else an admin in the app, or deletes the company.',
   ],
   links: [
-    { text: 'Leave your company', href: '/account/leave' },
-    { text: 'Delete your account', href: '/account/delete' },
-    { text: 'Delete your company', href: '/account/delete-company' },
+    { text: 'Leave your company', href: '/account/leave', prominent: true },
+    { text: 'Delete your account', href: '/account/delete', prominent: true },
+    { text: 'Delete your company', href: '/account/delete-company', prominent: true },
   ],
 };
 

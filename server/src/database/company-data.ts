@@ -1,6 +1,6 @@
 import { localDate } from '@dutylane/domain/calendar/zone';
 import type { Company } from '@dutylane/domain/team/company';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { type NewAlert, saveAlerts } from '../alerts/new-alert';
 import { Pusher } from '../alerts/pusher';
@@ -16,7 +16,7 @@ import { Turns } from './turns';
 
 /** The one way in to a company's data. */
 @Injectable()
-export class CompanyData {
+export class CompanyData implements OnApplicationShutdown {
   /**
    * The database's lock is what keeps writes apart. Queuing here first only keeps a busy company's
    * waiting writes from holding every connection of the pool.
@@ -75,6 +75,11 @@ export class CompanyData {
     );
     this.pusher.sendInBackground(pushes);
     return result;
+  }
+
+  /** Runs after the last answer and before the pool ends, which the last writes' pushes still need. */
+  async onApplicationShutdown(): Promise<void> {
+    await this.pusher.untilAllSent();
   }
 
   private scopeOf(db: Queries, company: Company): Scope {

@@ -8,6 +8,7 @@ interface Input {
   label: string;
   type: string;
   autocomplete: string;
+  autocapitalize?: 'words' | 'characters';
   hint?: string;
 }
 
@@ -16,7 +17,7 @@ export interface FormPage {
   title: string;
   paragraphs?: string[];
   form?: { action: string; hidden?: object; inputs: Input[]; button: string; dangerous?: boolean };
-  links?: { text: string; href: string }[];
+  links?: { text: string; href: string; prominent?: boolean }[];
 }
 
 export const EMAIL_INPUT: Input = {
@@ -35,15 +36,18 @@ export const PASSWORD_INPUT: Input = {
 /** Handlebars escapes every value that it fills in. */
 const render = Handlebars.compile(template);
 
-/** After a refusal the form keeps what was typed, passwords aside, with each error by its input. */
+/** After a refusal an input keeps what was typed, unless it is a password, and shows its error. */
+function filledIn(input: Input, typed: unknown, refusal?: Refusal): Record<string, unknown> {
+  const value = input.type !== 'password' && typeof typed === 'string' ? typed : '';
+  const error = refusal?.violations.find(({ field }) => field === input.name)?.message;
+  return { autocapitalize: 'none', ...input, value, error, invalid: error !== undefined };
+}
+
 export function sendPage(response: Response, page: FormPage, refusal?: Refusal): void {
   const typed = (response.req.body ?? {}) as Record<string, unknown>;
-  const inputs = (page.form?.inputs ?? []).map((input) => ({
-    ...input,
-    value:
-      input.type !== 'password' && typeof typed[input.name] === 'string' ? typed[input.name] : '',
-    error: refusal?.violations.find((violation) => violation.field === input.name)?.message,
-  }));
+  const inputs = (page.form?.inputs ?? []).map((input) =>
+    filledIn(input, typed[input.name], refusal),
+  );
   const error = inputs.some((input) => input.error) ? undefined : refusal?.message;
   response
     .status(refusal?.status ?? 200)

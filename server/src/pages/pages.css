@@ -4,10 +4,10 @@
 body {
   min-height: 100vh;
   margin: 0;
-  padding: 32px 20px;
+  padding: 24px 20px;
   background:
     radial-gradient(circle at 6% 14%, #ffffff1a 96px, transparent 97px),
-    radial-gradient(circle at 98% 40%, #ffffff1a 64px, transparent 65px),
+    radial-gradient(circle at 96% 72px, #ffffff1a 44px, transparent 45px),
     linear-gradient(#00b4d8, #0077b6 120px, #023e8a);
   color: #1f2937;
   font:
@@ -73,7 +73,7 @@ button {
   font: inherit;
 }
 input {
-  border: 1px solid #e5e7eb;
+  border: 1px solid #878e9b;
   background: #f9fafb;
   color: inherit;
 }
@@ -101,10 +101,11 @@ button {
   font-weight: 700;
   cursor: pointer;
 }
-button.dangerous {
+button[data-dangerous='true'] {
   background: #b91c1c;
 }
-button:active {
+button:active,
+a:active {
   opacity: 0.7;
 }
 nav a {
@@ -114,4 +115,15 @@ nav a {
   font-weight: 600;
   text-align: center;
   text-decoration: none;
+}
+nav a[data-prominent='true'] {
+  margin: 4px 0 10px;
+  padding: 14px 16px;
+  border-radius: 16px;
+  background: #caf0f8;
+  color: #023e8a;
+  font-weight: 700;
+}
+p + nav {
+  margin-top: 16px;
 }

@@ -22,7 +22,7 @@ export function signInForm(handBack: HandBack): FormPage {
       button: 'Sign in',
     },
     links: [
-      { text: 'Create an account', href: linkTo('/auth/sign-up', handBack) },
+      { text: 'Create an account', href: linkTo('/auth/sign-up', handBack), prominent: true },
       { text: 'Forgot your password?', href: linkTo('/auth/reset', handBack) },
       { text: 'Leave a company or delete your account', href: '/account' },
     ],
@@ -36,7 +36,13 @@ export function signUpForm(handBack: HandBack): FormPage {
       action: '/auth/sign-up',
       hidden: handBack,
       inputs: [
-        { name: 'name', label: 'Your name', type: 'text', autocomplete: 'name' },
+        {
+          name: 'name',
+          label: 'Your name',
+          type: 'text',
+          autocomplete: 'name',
+          autocapitalize: 'words',
+        },
         EMAIL_INPUT,
         { ...NEW_PASSWORD, name: 'password', label: 'Password' },
       ],
@@ -57,7 +63,13 @@ export function resetForm(handBack: HandBack): FormPage {
       hidden: handBack,
       inputs: [
         EMAIL_INPUT,
-        { name: 'code', label: 'Reset code', type: 'text', autocomplete: 'one-time-code' },
+        {
+          name: 'code',
+          label: 'Reset code',
+          type: 'text',
+          autocomplete: 'one-time-code',
+          autocapitalize: 'characters',
+        },
         { ...NEW_PASSWORD, name: 'newPassword', label: 'New password' },
       ],
       button: 'Save and sign in',
