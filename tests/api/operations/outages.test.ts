@@ -1,0 +1,118 @@
+import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { openDatabase } from '../../../server/src/database/database';
+import { isUnavailable } from '../../../server/src/database/errors';
+import { createTestDatabase } from '../../support/database';
+import { newAdmin } from '../../support/people';
+import { addVehicle, itemsOf } from '../../support/records';
+import { startServer } from '../../support/server';
+import { atOnce, BROWSER, postForm } from '../sign-in/forms';
+import { holdCompanyLock, openDatabaseLink } from './database-link';
+
+const database = await createTestDatabase();
+afterAll(database.drop);
+
+const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
+
+let link, server, admin;
+beforeEach(async () => {
+  link = await openDatabaseLink(database.url);
+  server = await startServer(link.url);
+  admin = await newAdmin(server);
+});
+afterEach(async () => {
+  await server.stop();
+  link.close();
+});
+
+const addUnit12 = () =>
+  admin.send('POST', '/vehicles', { unitNumber: '12' }, { 'idempotency-key': '12' });
+
+describe('while the database is away', () => {
+  it('fails the health check', async () => {
+    link.cut();
+
+    expect(await admin.send('GET', '/health')).toMatchObject(UNAVAILABLE);
+  });
+
+  it('answers 503 and not 401, which would sign the phone out', async () => {
+    link.cut();
+
+    expect(await admin.send('GET', '/me')).toMatchObject(UNAVAILABLE);
+  });
+
+  it('answers 503 when nothing listens at its address', async () => {
+    link.close();
+
+    for (const answer of await atOnce(10, addUnit12)) expect(answer).toMatchObject(UNAVAILABLE);
+  });
+
+  it('shows a browser the sign-in form again', async () => {
+    link.cut();
+
+    const page = await postForm(server, '/auth/sign-in', admin.login, BROWSER);
+
+    expect(page).toMatchObject({ status: 503, body: expect.stringContaining('<form') });
+  });
+
+  it('answers 503 to a write that loses its connection halfway', async () => {
+    const lock = await holdCompanyLock(database.url, admin.companyId);
+    const answer = addUnit12();
+    await lock.untilWritesWait(1);
+
+    link.cut();
+
+    expect(await answer).toMatchObject(UNAVAILABLE);
+  });
+
+  it('logs a job that fails, and carries on', async () => {
+    link.cut();
+
+    await server.runJobs();
+
+    expect(server.logLines).toContainEqual(expect.objectContaining({ message: 'job failed' }));
+  });
+});
+
+describe('the pool', () => {
+  it('saves a retried write once, after more outages than it has connections', async () => {
+    for (let outage = 0; outage < 8; outage++) {
+      const interrupted = addUnit12();
+      await admin.send('GET', '/health');
+      link.cut();
+      await interrupted;
+      link.mend();
+    }
+
+    await expect.poll(async () => (await addUnit12()).status, { timeout: 20_000 }).toBe(201);
+    expect(await itemsOf(admin, '/vehicles')).toHaveLength(1);
+  });
+
+  it('serves other companies while one has many writes waiting', async () => {
+    const neighbour = await newAdmin(server);
+    const lock = await holdCompanyLock(database.url, admin.companyId);
+    const waiting = atOnce(20, (unit) => addVehicle(admin, { unitNumber: `${unit}` }));
+    await lock.untilWritesWait(1);
+
+    const answer = await neighbour.send('POST', '/vehicles', { unitNumber: '1' });
+    await lock.release();
+    await waiting;
+
+    expect(answer.status).toBe(201);
+  });
+
+  it('gives up on a connection that has gone silent', async () => {
+    const db = openDatabase({ databaseUrl: link.url, poolSize: 1 }, 2000);
+    onTestFinished(() => db.$client.end());
+    await db.execute('select 1');
+
+    link.silence();
+
+    await expect(db.execute('select 1')).rejects.toSatisfy(isUnavailable);
+  });
+
+  it('limits a statement to 30 seconds', async () => {
+    const { rows } = await server.db.execute('show statement_timeout');
+
+    expect(rows).toEqual([{ statement_timeout: '30s' }]);
+  });
+});
