@@ -33,7 +33,7 @@ describe('Pusher', () => {
     const pusher = pusherWith(send);
     pusher.sendInBackground(PUSHES);
 
-    await pusher.beforeApplicationShutdown();
+    await pusher.untilAllSent();
 
     expect(send).toHaveBeenCalledTimes(100);
   });
@@ -43,7 +43,7 @@ describe('Pusher', () => {
     const pusher = pusherWith(send);
     pusher.sendInBackground(PUSHES);
 
-    await pusher.beforeApplicationShutdown();
+    await pusher.untilAllSent();
 
     expect(send).toHaveBeenCalledTimes(4);
   });

@@ -1,4 +1,4 @@
-import { type BeforeApplicationShutdown, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { inBatches } from '../database/rows';
 import { Log, loggable } from '../log';
 import type { Push } from './new-alert';
@@ -8,7 +8,7 @@ const SENDS_AT_ONCE = 4;
 
 /** Sends pushes without holding up the write that caused them. The alerts are saved either way. */
 @Injectable()
-export class Pusher implements BeforeApplicationShutdown {
+export class Pusher {
   private readonly underway = new Set<Promise<void>>();
   private stopping = false;
 
@@ -22,7 +22,8 @@ export class Pusher implements BeforeApplicationShutdown {
     this.underway.add(sending);
   }
 
-  async beforeApplicationShutdown(): Promise<void> {
+  /** For a server that is stopping. */
+  async untilAllSent(): Promise<void> {
     this.stopping = true;
     await Promise.all(this.underway);
   }
