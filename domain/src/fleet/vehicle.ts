@@ -2,6 +2,8 @@ import * as yup from 'yup';
 import * as field from '../api/fields';
 import { type CalendarDate, LAST_YEAR } from '../calendar/dates';
 
+export const MAX_REASON_LENGTH = 500;
+
 export const VEHICLE_STATUSES = ['active', 'out_of_service', 'retired'] as const;
 export type VehicleStatus = (typeof VEHICLE_STATUSES)[number];
 
@@ -64,5 +66,7 @@ export const vehicleEditSchema = yup.object({ ...details, version: field.version
 export type VehicleEdit = yup.InferType<typeof vehicleEditSchema>;
 
 /** The reason is needed only while a high-severity issue is unresolved. */
-export const returnToServiceSchema = yup.object({ reason: field.text('Reason', 500) });
+export const returnToServiceSchema = yup.object({
+  reason: field.text('Reason', MAX_REASON_LENGTH),
+});
 export type ReturnToService = yup.InferType<typeof returnToServiceSchema>;

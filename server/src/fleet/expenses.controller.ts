@@ -26,6 +26,12 @@ export class ExpensesController {
     return this.expenses.list(caller, query);
   }
 
+  @Get(':id')
+  @Allow('fleet.manage')
+  find(@Sender() caller: Caller, @Id() id: string): Promise<Expense> {
+    return this.expenses.find(caller, id);
+  }
+
   @Post()
   @Allow('fleet.manage')
   add(

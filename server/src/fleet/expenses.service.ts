@@ -41,6 +41,11 @@ async function sumByMonth(scope: Scope, filter: SQL | undefined): Promise<number
   );
 }
 
+async function loadExpense(scope: Scope, id: string): Promise<Expense> {
+  const isThisExpense = inCompany(scope, expenses, eq(expenses.id, id));
+  return found(await scope.db.select().from(expenses).where(isThisExpense), 'expense');
+}
+
 @Injectable()
 export class ExpensesService {
   constructor(private readonly data: CompanyData) {}
@@ -65,21 +70,24 @@ export class ExpensesService {
     };
   }
 
+  find(caller: Caller, id: string): Promise<Expense> {
+    return loadExpense(this.data.view(caller), id);
+  }
+
   add(caller: Caller, expense: NewExpense): Promise<Expense> {
     return this.data.write(caller, (write) => insertExpense(write, expense));
   }
 
   edit(caller: Caller, id: string, edit: ExpenseEdit): Promise<Expense> {
     return this.data.write(caller, async (write) => {
-      const isThisExpense = inCompany(write, expenses, eq(expenses.id, id));
-      const expense = found(await write.db.select().from(expenses).where(isThisExpense), 'expense');
+      const expense = await loadExpense(write, id);
       const version = nextVersion(expense, edit.version);
       await refuseIfBadlyLinked(write, { ...expense, ...edit });
       return only(
         await write.db
           .update(expenses)
           .set({ ...edit, version })
-          .where(isThisExpense)
+          .where(eq(expenses.id, id))
           .returning(),
       );
     });

@@ -7,13 +7,13 @@ import {
   isReminderOwed,
   stagesReached,
 } from '@dutylane/domain/fleet/due-dates';
-import { unitLabel, type Vehicle } from '@dutylane/domain/fleet/vehicle';
+import { unitLabel } from '@dutylane/domain/fleet/vehicle';
 import { groupBy } from '@dutylane/domain/lists/group-by';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import { membersWith } from '../alerts/new-alert';
 import { inBatches } from '../database/rows';
 import { inCompany, type LockedScope } from '../database/scope';
-import { reminders } from '../database/tables/vehicles';
+import { reminders, vehicles } from '../database/tables/vehicles';
 import { isNotRetired, loadVehicles } from './vehicle-queries';
 
 type Reminder = typeof reminders.$inferSelect;
@@ -63,21 +63,20 @@ export async function sendReminders(scope: LockedScope): Promise<void> {
   await recordSent(scope, sent);
 }
 
-/** Only a real change of a date starts its stages again. */
-export async function resetReminders(
-  scope: LockedScope,
-  before: Vehicle,
-  after: Vehicle,
-): Promise<void> {
-  const changed = DUE_KINDS.filter((kind) => before[DUE_FIELDS[kind]] !== after[DUE_FIELDS[kind]]);
-  await scope.db
-    .delete(reminders)
-    .where(
-      inCompany(
-        scope,
-        reminders,
-        eq(reminders.vehicleId, after.id),
-        inArray(reminders.kind, changed),
-      ),
-    );
+/** Call it after saving vehicles. Each date that really changed starts its stages again. */
+export async function resetReminders(scope: LockedScope): Promise<void> {
+  for (const kind of DUE_KINDS) {
+    const vehicleWithThatDate = scope.db
+      .select({ id: vehicles.id })
+      .from(vehicles)
+      .where(
+        and(
+          eq(vehicles.id, reminders.vehicleId),
+          eq(vehicles[DUE_FIELDS[kind]], reminders.dueDate),
+        ),
+      );
+    await scope.db
+      .delete(reminders)
+      .where(inCompany(scope, reminders, eq(reminders.kind, kind), notExists(vehicleWithThatDate)));
+  }
 }

@@ -83,7 +83,7 @@ export class VehiclesService {
           .where(eq(vehicles.id, id))
           .returning(),
       );
-      await resetReminders(write, vehicle, saved);
+      await resetReminders(write);
       return saved;
     });
   }

@@ -101,6 +101,12 @@ describe('the expense list', () => {
 });
 
 describe('an expense', () => {
+  it('is found by its id', async () => {
+    const expense = await spend();
+
+    expect(await admin.get(`/expenses/${expense.id}`)).toEqual(expense);
+  });
+
   it('can be corrected', async () => {
     const expense = await spend({ amountCents: 45000, vendor: 'Archer' });
 
