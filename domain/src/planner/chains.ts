@@ -5,7 +5,7 @@
 import type { Slot } from '../schedule/slots';
 import { type Draft, type Seat, seatFor } from './draft';
 import type { Target } from './fill';
-import { hasHoursFor, seatsInTheWay } from './in-the-way';
+import { seatsInTheWay } from './in-the-way';
 import type { Work } from './work';
 
 interface Chain {
@@ -21,9 +21,7 @@ interface ChainSearch {
 }
 
 function addAnyoneFree(draft: Draft, slot: Slot): boolean {
-  return draft
-    .candidatesFor(slot)
-    .some((driver) => hasHoursFor(driver, slot) && draft.tryAdd(seatFor(driver, slot)));
+  return draft.candidatesFor(slot).some((driver) => draft.tryAdd(driver, slot));
 }
 
 /** Makes one more move, and keeps it if the chain can end there. */

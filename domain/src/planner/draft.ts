@@ -4,6 +4,7 @@ import { firstBreach } from '../schedule/rulebook';
 import type { Slot } from '../schedule/slots';
 import type { Obstacles } from './obstacles';
 import { workingIn } from './staffing';
+import { hasHoursFor } from './workload';
 
 /** A driver pencilled into a slot. Unlike a saved shift, the planner may still change it. */
 export interface Seat {
@@ -45,7 +46,7 @@ export class Draft {
   open(slot: Slot, obstacles: Obstacles): void {
     const candidates = slot.rule.driverUids
       .map((uid) => this.roster.driver(uid))
-      .filter((driver) => !obstacles.between(driver, slot));
+      .filter((driver) => hasHoursFor(driver, slot) && !obstacles.between(driver, slot));
     const alreadyWorking = workingIn(slot, this.roster).length;
     const weeksAffected = mondaysAffectedBy(slot).map((monday) => this.week(monday));
     this.openSlots.set(slot, { candidates, alreadyWorking, seats: [], weeksAffected });
@@ -80,8 +81,10 @@ export class Draft {
     return alreadyWorking + seats.length < target && seats.length < candidates.length;
   }
 
-  /** Adds a candidate's seat if the rulebook allows it. */
-  tryAdd(seat: Seat): boolean {
+  /** Seats one of the slot's candidates, if the rulebook allows it. */
+  tryAdd(driver: RosterDriver, slot: Slot): boolean {
+    if (!hasHoursFor(driver, slot)) return false;
+    const seat = seatFor(driver, slot);
     if (firstBreach(seat.duty, this.roster)) return false;
     this.add(seat);
     return true;

@@ -1,6 +1,6 @@
 import { minutesOf } from '../calendar/span';
 import type { Slot } from '../schedule/slots';
-import { type Draft, seatFor } from './draft';
+import type { Draft } from './draft';
 import type { Work } from './work';
 import { leastLoadedFirst } from './workload';
 
@@ -16,7 +16,7 @@ export function* fillWithFreeDrivers(draft: Draft, slots: Slot[], targetOf: Targ
     const wantsMore = (): boolean => draft.canGrow(slot, targetOf(slot));
     if (!wantsMore()) continue;
     for (const driver of leastLoadedFirst(draft.candidatesFor(slot), slot)) {
-      if (wantsMore()) draft.tryAdd(seatFor(driver, slot));
+      if (wantsMore()) draft.tryAdd(driver, slot);
     }
     yield;
   }

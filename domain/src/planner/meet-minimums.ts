@@ -11,22 +11,26 @@ import type { Work } from './work';
 import { mondayOfSlot } from './workload';
 
 // Effort is counted in offers and rounds, never in time, so a slow machine makes the same plan.
-const OFFERS_PER_CANDIDATE = 2;
-const MIN_OFFERS = 2000;
+const USUAL_OFFERS = 2000;
+const OFFERS_PER_CANDIDATE = { least: 2, most: 15 };
 const MAX_ROUNDS = 12;
 const MAX_FRUITLESS_ROUNDS = 4;
 const SEED = 1;
 
+function offersInARound(draft: Draft, slots: Slot[]): number {
+  const candidates = sumOf(slots, (slot) => draft.candidatesFor(slot).length);
+  const { least, most } = OFFERS_PER_CANDIDATE;
+  return Math.min(Math.max(USUAL_OFFERS, least * candidates), most * candidates);
+}
+
 function* searchWeek(draft: Draft, monday: CalendarDate, slots: Slot[]): Work {
   const swaps = new WeekOfSwaps(draft, monday, slots, seededRandom(SEED));
-  const candidates = sumOf(slots, (slot) => draft.candidatesFor(slot).length);
-  const offers = Math.max(MIN_OFFERS, OFFERS_PER_CANDIDATE * candidates);
   const seatsFilled = (): number => sumOf(slots, (slot) => draft.staffed(slot));
 
   let fruitlessRounds = 0;
   for (let round = 0; round < MAX_ROUNDS && fruitlessRounds < MAX_FRUITLESS_ROUNDS; round++) {
     const before = seatsFilled();
-    yield* swaps.shuffle(offers);
+    yield* swaps.shuffle(offersInARound(draft, slots));
     yield* fillByChains(draft, slots, minimumOf);
     fruitlessRounds = seatsFilled() > before ? 0 : fruitlessRounds + 1;
   }

@@ -1,9 +1,9 @@
+import { groupBy } from '../lists/group-by';
 import type { SlotKey } from '../schedule/coverage';
 import { dutyIn, type Roster, type RosterDriver } from '../schedule/roster';
 import { firstBreach, type ShiftRuleCode } from '../schedule/rulebook';
 import type { Slot } from '../schedule/slots';
 import { hasShiftFor } from './staffing';
-import { groupBy } from '../lists/group-by';
 
 /** A slot that a driver was taken out of. */
 export interface Exclusion extends SlotKey {

@@ -4,8 +4,8 @@ import type { Roster } from '../schedule/roster';
 import type { ShortSlot } from '../schedule/rule';
 import type { Slot } from '../schedule/slots';
 import { countOf } from '../text/count-of';
-import { workingIn } from './staffing';
 import type { Obstacle, Obstacles } from './obstacles';
+import { workingIn } from './staffing';
 import type { Work } from './work';
 
 /** In the order that they are told. Generated shifts are planned without vehicles. */

@@ -34,7 +34,7 @@ function tryFreeing(draft: Draft, driver: RosterDriver, slot: Slot): boolean {
   const taken = seatFor(driver, slot);
   if (!draft.allows(shared, [taken])) return false;
   draft.replace(shared, [taken]);
-  for (const seat of shared) draft.tryAdd(seat);
+  for (const seat of shared) draft.tryAdd(driver, seat.slot);
   return true;
 }
 

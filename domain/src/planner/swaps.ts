@@ -7,10 +7,10 @@ import type { RosterDriver } from '../schedule/roster';
 import type { Slot } from '../schedule/slots';
 import { type Draft, type Seat, seatFor } from './draft';
 import { minimumOf } from './fill';
-import { hasHoursFor, seatsInTheWay } from './in-the-way';
+import { seatsInTheWay } from './in-the-way';
 import { pickFrom, type Random } from './random';
 import type { Work } from './work';
-import { spareMinutes } from './workload';
+import { hasHoursFor, spareMinutes } from './workload';
 
 const COLLEAGUES_ASKED = 8;
 const OFFERS_BETWEEN_PAUSES = 50;
@@ -96,7 +96,7 @@ export class WeekOfSwaps {
 
   private takeEmptySeats(driver: RosterDriver): void {
     for (const slot of this.choicesOf(driver)) {
-      if (this.isShort(slot) && hasHoursFor(driver, slot)) this.draft.tryAdd(seatFor(driver, slot));
+      if (this.isShort(slot)) this.draft.tryAdd(driver, slot);
     }
   }
 

@@ -1,7 +1,7 @@
 import type { Roster } from '../schedule/roster';
 import type { Rule } from '../schedule/rule';
 import type { Slot } from '../schedule/slots';
-import { type Draft, seatFor } from './draft';
+import type { Draft } from './draft';
 import { hasShiftFor } from './staffing';
 import type { Work } from './work';
 
@@ -18,6 +18,13 @@ function lastToTakeTurn(slot: Slot, roster: Roster): string | undefined {
   return driverUids.find((_, place) => tookTurn[place] && !tookTurn[(place + 1) % tookTurn.length]);
 }
 
+/** The daily top-up may not meet that weekday, and must still make up for the turn they lost. */
+function skipsSomeoneEveryWeek({ driverUids, weekdays }: Rule, roster: Roster): boolean {
+  return driverUids.some((uid) =>
+    roster.driver(uid).unavailableWeekdays.some((day) => weekdays.includes(day)),
+  );
+}
+
 /**
  * Plain round-robin: fills one rule's slots to the maximum, in its drivers' order, carrying on from
  * its earlier shifts. Gives whether everyone could take their turn.
@@ -25,7 +32,7 @@ function lastToTakeTurn(slot: Slot, roster: Roster): string | undefined {
 export function* takeTurns(draft: Draft, rule: Rule, slots: Slot[]): Work<boolean> {
   const { roster } = draft;
   let lastUid: string | undefined;
-  let nobodySkipped = true;
+  let nobodySkipped = !skipsSomeoneEveryWeek(rule, roster);
   for (const slot of roster.slots.filter((each) => each.rule === rule)) {
     lastUid = lastToTakeTurn(slot, roster) ?? lastUid;
     if (!slots.includes(slot)) continue;
@@ -34,7 +41,7 @@ export function* takeTurns(draft: Draft, rule: Rule, slots: Slot[]): Work<boolea
     for (const uid of lineAfter(lastUid, rule)) {
       if (draft.staffed(slot) >= rule.maxDrivers) break;
       const driver = roster.driver(uid);
-      if (candidates.has(driver) && draft.tryAdd(seatFor(driver, slot))) {
+      if (candidates.has(driver) && draft.tryAdd(driver, slot)) {
         lastUid = uid;
       } else {
         nobodySkipped = false;

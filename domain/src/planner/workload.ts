@@ -17,6 +17,17 @@ export function spareMinutes(driver: RosterDriver, monday: CalendarDate): number
   return driver.maxHoursPerWeek * 60 - (driver.minutesByWeek.get(monday) ?? 0);
 }
 
+/**
+ * Whether the weekly limit leaves the driver room for the slot, once they give up another. It only
+ * spares the rulebook the questions whose answer is plainly no.
+ */
+export function hasHoursFor(driver: RosterDriver, slot: Slot, givenUp?: Slot): boolean {
+  return slot.when.weeks.every(({ monday, minutes }) => {
+    const freed = givenUp?.when.weeks.find((share) => share.monday === monday)?.minutes ?? 0;
+    return minutes <= spareMinutes(driver, monday) + freed;
+  });
+}
+
 export function workloadOf({ minutesByWeek }: RosterDriver, slot: Slot): Workload {
   let total = 0;
   for (const minutes of minutesByWeek.values()) total += minutes;
@@ -28,8 +39,10 @@ export function compareWorkloads(a: Workload, b: Workload): number {
   return a.week - b.week || a.total - b.total;
 }
 
+/** Leaves out the drivers who lack the hours for the slot. */
 export function leastLoadedFirst(drivers: readonly RosterDriver[], slot: Slot): RosterDriver[] {
   return drivers
+    .filter((driver) => hasHoursFor(driver, slot))
     .map((driver) => ({ driver, workload: workloadOf(driver, slot) }))
     .sort((a, b) => compareWorkloads(a.workload, b.workload))
     .map(({ driver }) => driver);
