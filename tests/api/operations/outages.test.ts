@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { openDatabase } from '../../../server/src/database/database';
+import { inTransaction, openDatabase } from '../../../server/src/database/database';
 import { isUnavailable } from '../../../server/src/database/errors';
 import { createTestDatabase } from '../../support/database';
 import { newAdmin } from '../../support/people';
@@ -74,17 +74,33 @@ describe('while the database is away', () => {
 });
 
 describe('the pool', () => {
-  it('saves a retried write once, after more outages than it has connections', async () => {
-    for (let outage = 0; outage < 8; outage++) {
-      const interrupted = addUnit12();
-      await admin.send('GET', '/health');
-      link.cut();
-      await interrupted;
-      link.mend();
-    }
+  async function poolOfOne({ maxSilenceMs } = {}) {
+    const db = openDatabase({ databaseUrl: link.url, poolSize: 1 }, maxSilenceMs);
+    onTestFinished(() => db.$client.end());
+    await db.execute('select 1');
+    return db;
+  }
+
+  it('saves a retried write once the database is back', async () => {
+    link.cut();
+    await addUnit12();
+
+    link.mend();
 
     await expect.poll(async () => (await addUnit12()).status, { timeout: 20_000 }).toBe(201);
     expect(await itemsOf(admin, '/vehicles')).toHaveLength(1);
+  });
+
+  it('replaces a connection that was lost just as a transaction began', async () => {
+    const db = await poolOfOne();
+    link.cut();
+    link.mend();
+
+    await expect(inTransaction(db, (tx) => tx.execute('select 1'))).rejects.toSatisfy(
+      isUnavailable,
+    );
+
+    expect((await db.execute('select 1')).rowCount).toBe(1);
   });
 
   it('serves other companies while one has many writes waiting', async () => {
@@ -101,9 +117,7 @@ describe('the pool', () => {
   });
 
   it('gives up on a connection that has gone silent', async () => {
-    const db = openDatabase({ databaseUrl: link.url, poolSize: 1 }, 2000);
-    onTestFinished(() => db.$client.end());
-    await db.execute('select 1');
+    const db = await poolOfOne({ maxSilenceMs: 2000 });
 
     link.silence();
 

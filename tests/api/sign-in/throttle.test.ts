@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@dutylane/domain/calendar/dates';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { Throttle } from '../../../server/src/sign-in/throttle';
 import { serverForThisFile } from '../../support/file-server';
 import { newAccount, newAdmin, newColleague } from '../../support/people';
 import { startServer } from '../../support/server';
@@ -127,6 +128,19 @@ describe('a depot behind one address', () => {
 
     expect(signedIn).not.toContain(false);
   }, 180_000);
+
+  it('refuses the sign-up after the thousandth', async () => {
+    const proxied = await startServer(server.databaseUrl, { settings: { trustedProxies: 1 } });
+    onTestFinished(proxied.stop);
+    const depot = '192.0.2.1';
+    for (let count = 0; count < 1000; count++)
+      await proxied.nest.get(Throttle).count('signUp', depot);
+    const typed = { name: 'Sam Lee', email: 'sam@example.com', password: NEW_PASSWORD };
+
+    const answer = await postForm(proxied, '/auth/sign-up', typed, { 'x-forwarded-for': depot });
+
+    expect(answer).toMatchObject(THROTTLED);
+  });
 
   it('does not hold up a phone that replays a long queue', async () => {
     const admin = await newAdmin(server);
