@@ -14,12 +14,12 @@ import type { Shift } from '@dutylane/domain/schedule/shift';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { CompanyData } from '../database/company-data';
-import type { Scope } from '../database/scope';
+import { isAnyOf, type Scope } from '../database/scope';
 import { shifts } from '../database/tables/schedule';
 import { vehicles } from '../database/tables/vehicles';
 import { loadVehicle, loadVehicles } from '../fleet/vehicle-queries';
 import type { Caller } from '../http/access';
-import { conflict, refuseIfAny } from '../http/refusal';
+import { conflict, notFound, refuseIfAny } from '../http/refusal';
 import { loadRoster } from '../schedule/load-roster';
 import { tellDrivers } from '../schedule/shift-alerts';
 import { updateShifts } from '../schedule/shift-changes';
@@ -70,6 +70,8 @@ export class SparesService {
       const spare = await loadVehicle(write, spareId);
       const chosen = stranded.filter((shift) => shiftIds.includes(shift.id));
       if (chosen.length < shiftIds.length) {
+        const known = await loadShifts(write, isAnyOf(shifts.id, shiftIds));
+        if (known.length < shiftIds.length) throw notFound('shift');
         throw conflict(
           'shifts_changed',
           'Some of these shifts no longer need a spare. Look at the list again.',
