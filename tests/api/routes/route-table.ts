@@ -295,6 +295,7 @@ const FLEET = {
       cursor: '',
     }),
   },
+  'GET /expenses/:id': { who: MANAGERS },
   'POST /expenses': { who: MANAGERS, input: (company) => created(anExpense(company)) },
   'PATCH /expenses/:id': {
     who: MANAGERS,
