@@ -9,16 +9,22 @@ import { mondayOfSlot } from './workload';
 /** Going up in stages keeps the first days of a week from taking all of its spare hours. */
 const STAGES = [0.25, 0.5, 0.75, 1];
 
+/**
+ * In a week with more candidates than this, or through other weeks, a chain takes far longer to
+ * find than an optional seat is worth.
+ */
+const MAX_CANDIDATES_FOR_CHAINS = 2500;
+
 function partWayUp(stage: number): Target {
   return (slot) => minimumOf(slot) + Math.ceil(stage * (maximumOf(slot) - minimumOf(slot)));
 }
 
 function* raiseWeek(draft: Draft, week: Slot[], otherWeeks: Slot[]): Work {
+  const isSmall = draft.countCandidates(week) <= MAX_CANDIDATES_FOR_CHAINS;
   let rising = week;
   for (const targetOf of STAGES.map(partWayUp)) {
     yield* fillWithFreeDrivers(draft, rising, targetOf);
-    // Chains through other weeks take far longer to find than an optional seat is worth.
-    yield* fillByChains(draft, rising, targetOf, otherWeeks);
+    if (isSmall) yield* fillByChains(draft, rising, targetOf, otherWeeks);
     rising = rising.filter((slot) => draft.staffed(slot) >= targetOf(slot));
   }
 }

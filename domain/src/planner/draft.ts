@@ -1,4 +1,5 @@
 import { type CalendarDate, mondayOf, oneDay, widen } from '../calendar/dates';
+import { sumOf } from '../lists/sum-of';
 import { type Duty, dutyIn, type Roster, type RosterDriver } from '../schedule/roster';
 import { firstBreach } from '../schedule/rulebook';
 import type { Slot } from '../schedule/slots';
@@ -55,6 +56,11 @@ export class Draft {
   /** The rule's drivers whom only the draft's own seats could keep from the slot. */
   candidatesFor(slot: Slot): readonly RosterDriver[] {
     return this.opened(slot).candidates;
+  }
+
+  /** The size of a search over these slots. A driver counts once for each of them. */
+  countCandidates(slots: Slot[]): number {
+    return sumOf(slots, (slot) => this.candidatesFor(slot).length);
   }
 
   seatsIn(slot: Slot): readonly Seat[] {

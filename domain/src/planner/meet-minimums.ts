@@ -18,7 +18,7 @@ const MAX_FRUITLESS_ROUNDS = 4;
 const SEED = 1;
 
 function offersInARound(draft: Draft, slots: Slot[]): number {
-  const candidates = sumOf(slots, (slot) => draft.candidatesFor(slot).length);
+  const candidates = draft.countCandidates(slots);
   const { least, most } = OFFERS_PER_CANDIDATE;
   return Math.min(Math.max(USUAL_OFFERS, least * candidates), most * candidates);
 }

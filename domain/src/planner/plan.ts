@@ -3,6 +3,7 @@ import type { Duty, Roster } from '../schedule/roster';
 import type { ShortSlot } from '../schedule/rule';
 import type { Slot } from '../schedule/slots';
 import { approachMaximums } from './approach-maximums';
+import { fillByChains } from './chains';
 import { Draft } from './draft';
 import { evenOutHours } from './even-hours';
 import { fillWithFreeDrivers, maximumOf, minimumOf } from './fill';
@@ -58,7 +59,8 @@ function* tryRoundRobin(draft: Draft, { slots, laterSlots }: PlanRequest): Work<
 function* fillInOrderOfImportance(draft: Draft, { slots, laterSlots }: PlanRequest): Work {
   yield* meetMinimums(draft, slots);
   yield* spreadShortage(draft, slots);
-  yield* meetMinimums(draft, laterSlots);
+  yield* fillWithFreeDrivers(draft, laterSlots, minimumOf);
+  yield* fillByChains(draft, laterSlots, minimumOf);
   yield* approachMaximums(draft, slots);
   yield* evenOutHours(draft, slots);
 
@@ -68,29 +70,28 @@ function* fillInOrderOfImportance(draft: Draft, { slots, laterSlots }: PlanReque
   yield* fillWithFreeDrivers(draft, slots, maximumOf);
 }
 
-function* draftOnce(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
-  const { roster, slots, laterSlots } = request;
-  const draft = new Draft(roster);
-  for (const slot of [...slots, ...laterSlots]) {
-    draft.open(slot, obstacles);
-    yield;
-  }
-  if (!slots.some((slot) => draft.canGrow(slot, maximumOf(slot)))) return [];
-
-  const isSettled = yield* tryRoundRobin(draft, request);
-  if (!isSettled) yield* fillInOrderOfImportance(draft, request);
-  yield* clear(draft, laterSlots);
-  return slots.flatMap((slot) => draft.seatsIn(slot)).map((seat) => seat.duty);
-}
-
 /**
  * A new draft may keep other drivers for the later slots, and so free someone. Drafting until that
  * stops leaves nothing for a second Generate to add.
  */
 function* draftUntilDone(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
-  const duties = yield* draftOnce(request, obstacles);
-  if (duties.length === 0 || request.laterSlots.length === 0) return duties;
-  return [...duties, ...(yield* draftUntilDone(request, obstacles))];
+  const { roster, laterSlots } = request;
+  const draft = new Draft(roster);
+  for (const slot of [...request.slots, ...laterSlots]) {
+    draft.open(slot, obstacles);
+    yield;
+  }
+  const slots = request.slots.filter((slot) => draft.canGrow(slot, maximumOf(slot)));
+  if (slots.length === 0) return [];
+
+  const remaining = { ...request, slots };
+  const isSettled = yield* tryRoundRobin(draft, remaining);
+  if (!isSettled) yield* fillInOrderOfImportance(draft, remaining);
+  yield* clear(draft, laterSlots);
+
+  const duties = slots.flatMap((slot) => draft.seatsIn(slot)).map((seat) => seat.duty);
+  if (duties.length === 0 || laterSlots.length === 0) return duties;
+  return duties.concat(yield* draftUntilDone(remaining, obstacles));
 }
 
 /** Fills empty seats, and moves no saved shift. The same request always gives the same plan. */

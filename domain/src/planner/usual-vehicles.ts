@@ -7,8 +7,10 @@ export function* giveUsualVehicles(duties: Duty[], roster: Roster): Work<Duty[]>
   const equipped: Duty[] = [];
   for (const duty of duties) {
     const withVehicle = withBestVehicle(duty, roster);
-    roster.remove(duty);
-    roster.add(withVehicle);
+    if (withVehicle.vehicleId) {
+      roster.remove(duty);
+      roster.add(withVehicle);
+    }
     equipped.push(withVehicle);
     yield;
   }

@@ -2,12 +2,12 @@
  * One function for each rule about shifts. Each says how the duty breaks its rule, or gives null.
  * The roster must not hold the duty that is being checked.
  */
-import { DAY_MS, HOUR_MS } from '../calendar/dates';
+import { HOUR_MS } from '../calendar/dates';
 import { roundedHours, weekdayName } from '../calendar/labels';
 import { minutesApart, minutesOf, overlaps, type Span } from '../calendar/span';
 import { isUsable, unitLabel, VEHICLE_STATUS_NAMES } from '../fleet/vehicle';
 import { keepsFrom } from '../time-off/absence';
-import type { Duty, Roster } from './roster';
+import { dutiesNear, type Duty, type Roster } from './roster';
 import { clockLabel } from './timing';
 
 export const MIN_SHIFT_HOURS = 1;
@@ -33,7 +33,7 @@ export function checkTimeOff(duty: Duty, roster: Roster): string | null {
 }
 
 export function checkOverlap(duty: Duty, roster: Roster): string | null {
-  const { duties } = roster.driver(duty.driverUid);
+  const duties = dutiesNear(roster.driver(duty.driverUid), duty.when);
   const other = duties.find(({ when }) => overlaps(when, duty.when));
   return other ? `This overlaps another shift, ${clockLabel(other.when)}.` : null;
 }
@@ -60,18 +60,13 @@ function isOneWorkingDay(a: Span, b: Span): boolean {
   return Math.max(a.end, b.end) - Math.min(a.start, b.start) <= MAX_DAY_HOURS * HOUR_MS;
 }
 
-/** Further apart than the longest rest or the longest date. It spares the planner slower tests. */
-function isFarFrom(a: Span, b: Span): boolean {
-  return a.start - b.end > DAY_MS || b.start - a.end > DAY_MS;
-}
-
 export function checkRest(duty: Duty, roster: Roster): string | null {
   if (roster.minRestHours === 0) return null;
 
   let minutesThatDate = minutesOf(duty.when);
   let shortestRest = Infinity;
-  for (const { when } of roster.driver(duty.driverUid).duties) {
-    if (isFarFrom(when, duty.when) || overlaps(when, duty.when)) continue;
+  for (const { when } of dutiesNear(roster.driver(duty.driverUid), duty.when)) {
+    if (overlaps(when, duty.when)) continue;
     if (when.date === duty.when.date) minutesThatDate += minutesOf(when);
     else if (!isOneWorkingDay(when, duty.when)) {
       shortestRest = Math.min(shortestRest, minutesApart(when, duty.when));
@@ -106,6 +101,6 @@ export function checkVehicleUsable(duty: Duty, roster: Roster): string | null {
 export function checkVehicleFree(duty: Duty, roster: Roster): string | null {
   if (!duty.vehicleId) return null;
   const vehicle = roster.vehicle(duty.vehicleId);
-  const other = vehicle.duties.find(({ when }) => overlaps(when, duty.when));
+  const other = dutiesNear(vehicle, duty.when).find(({ when }) => overlaps(when, duty.when));
   return other ? `${unitLabel(vehicle)} is on another shift, ${clockLabel(other.when)}.` : null;
 }

@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../calendar/dates';
-import { spanOfRecord } from '../calendar/span';
+import { type CalendarDate, DAY_MS } from '../calendar/dates';
+import { type Span, spanOfRecord } from '../calendar/span';
 import type { Vehicle } from '../fleet/vehicle';
 import type { Member } from '../team/member';
 import type { Absence } from '../time-off/absence';
@@ -30,11 +30,13 @@ type ShiftFacts = Pick<Shift, 'id' | 'driverUid' | 'vehicleId' | 'ruleId' | 'sta
 
 export interface RosterDriver extends DriverFacts {
   absences: Absence[];
+  /** Earliest first. */
   duties: Duty[];
   minutesByWeek: Map<CalendarDate, number>;
 }
 
 export interface RosterVehicle extends VehicleFacts {
+  /** Earliest first. */
   duties: Duty[];
 }
 
@@ -48,6 +50,33 @@ export interface RosterFacts {
   /** Scheduled shifts only. */
   shifts: ShiftFacts[];
   absences: Absence[];
+}
+
+/** No shift is this long, and no company asks for a longer rest. */
+const NEARBY_MS = DAY_MS;
+
+/** A binary search, in duties that are in order of their start. */
+function countStartingBefore(instant: number, duties: readonly Duty[]): number {
+  let low = 0;
+  let high = duties.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((duties[middle]?.when.start ?? instant) < instant) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Of a driver's or a vehicle's duties, those that could overlap the span or cut a rest short. */
+export function dutiesNear({ duties }: { duties: readonly Duty[] }, span: Span): Duty[] {
+  return duties.slice(
+    countStartingBefore(span.start - 2 * NEARBY_MS, duties),
+    countStartingBefore(span.end + NEARBY_MS, duties),
+  );
+}
+
+function insertInto(duties: Duty[] | undefined, duty: Duty): void {
+  duties?.splice(countStartingBefore(duty.when.start, duties), 0, duty);
 }
 
 function removeFrom(duties: Duty[] | undefined, duty: Duty): void {
@@ -131,8 +160,8 @@ export class Roster {
   }
 
   add(duty: Duty): void {
-    this.drivers.get(duty.driverUid)?.duties.push(duty);
-    if (duty.vehicleId) this.vehicles.get(duty.vehicleId)?.duties.push(duty);
+    insertInto(this.drivers.get(duty.driverUid)?.duties, duty);
+    if (duty.vehicleId) insertInto(this.vehicles.get(duty.vehicleId)?.duties, duty);
     this.count(duty, 1);
   }
 
