@@ -27,7 +27,8 @@ const phoneKey = ({ phone = '' }: { phone?: string }): string => phone.replace(/
 
 /** Beside a "Surname" column, "Name" can hold either the whole name or only the first. */
 function wholeName(name = '', firstName = name, lastName = ''): string {
-  const isWhole = name.includes(' ') && looseKey(name).includes(looseKey(lastName));
+  const [whole, last] = [looseKey(name), looseKey(lastName)];
+  const isWhole = last ? whole.endsWith(` ${last}`) || whole.startsWith(`${last},`) : whole !== '';
   return isWhole ? name : `${firstName} ${lastName}`.trim();
 }
 

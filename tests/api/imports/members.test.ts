@@ -41,6 +41,15 @@ it.each(['First name,Last name', 'Name,Surname'])('joins the columns %s', async 
   expect(await colleagues()).toMatchObject([{ displayName: 'Ana Ruiz' }]);
 });
 
+it.each([
+  ['Ana Ruiz,Ruiz', 'Ana Ruiz'],
+  ['Ana Lisa,Li', 'Ana Lisa Li'],
+])('gives the surname of "%s" exactly once', async (row, displayName) => {
+  await importMembers('Name,Surname', row);
+
+  expect(await colleagues()).toMatchObject([{ displayName }]);
+});
+
 it('adds someone who has left as deactivated', async () => {
   await importMembers('Name,Status', 'Ana Ruiz,Terminated');
 

@@ -34,7 +34,7 @@ export function useCalendarLink(hasLink: boolean): CalendarLink {
     if (url) return handOver(url);
     if (hasLink && !(await device.confirm(REPLACE))) return;
     run(createCalendarFeed, ({ path }) => {
-      const made = serverUrl.replace(/\/$/, '') + path;
+      const made = serverUrl + path;
       setUrl(made);
       handOver(made);
     });
