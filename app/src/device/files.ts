@@ -1,0 +1,28 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { Files } from './device';
+
+/** Android names a CSV file by any of these, depending on the app that saved it. */
+const CSV_TYPES = [
+  'text/*',
+  'application/csv',
+  'application/vnd.ms-excel',
+  'application/octet-stream',
+];
+
+export const files: Files = {
+  async pickCsv() {
+    const asset = (await getDocumentAsync({ type: CSV_TYPES })).assets?.[0];
+    if (!asset) return null;
+    const file = new File(asset.uri);
+    return { name: asset.name, size: file.size, read: () => file.arrayBuffer() };
+  },
+
+  async shareCsv(name, text) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+};
