@@ -1,0 +1,8 @@
+import { type Context, useContext } from 'react';
+
+export function useProvided<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null)
+    throw new Error('This component is rendered outside the provider that it needs.');
+  return value;
+}

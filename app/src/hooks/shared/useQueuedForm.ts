@@ -1,0 +1,98 @@
+import type { Problem } from '@dutylane/domain/api/problem';
+import { useRoute } from '@react-navigation/native';
+import type { FormikValues } from 'formik';
+import { useState } from 'react';
+import { useAccountStores } from '../../context/account';
+import type { Retry } from '../../navigation/routes';
+import type { Change, Origin } from '../../services/change';
+import { useOrigin, useSubmit } from './useChange';
+import { type Form, type FormOptions, type SaveResult, useForm } from './useForm';
+
+interface ChangeContext<Values, Input> extends Origin {
+  values: Values;
+  /** What the server last said of these very values. */
+  standingRefusal: Problem | undefined;
+  /** For an edit: the fields that the person changed, and the version that they started from. */
+  edit: Partial<Input> & { version?: number };
+}
+
+interface QueuedFormOptions<Values, Input> extends FormOptions<Values, Input> {
+  /** The record that is being edited, if any. */
+  edited?: { version: number };
+  change: (input: Input, context: ChangeContext<Values, Input>) => Change;
+  photos?: (context: ChangeContext<Values, Input>) => Change[];
+  /** A last question before saving. Anything but null stops the save. */
+  beforeSave?: (context: ChangeContext<Values, Input>) => Promise<SaveResult>;
+  savedMessage: string;
+}
+
+function changedFields<Fields extends object>(before: object, after: Fields): Partial<Fields> {
+  const original = new Map(Object.entries(before));
+  const changed = Object.entries(after).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(original.get(key)),
+  );
+  return Object.fromEntries(changed) as Partial<Fields>;
+}
+
+/**
+ * A form that saves through the outbox. Opened with `retryOf`, it is filled from that refused entry
+ * and takes its place. An edit sends only what changed, so it never undoes someone else's other change.
+ */
+export function useQueuedForm<Values extends FormikValues, Input extends object>(
+  options: QueuedFormOptions<Values, Input>,
+): Form<Values> {
+  const { edited, schema, toInput = (values) => values } = options;
+  const route = useRoute();
+  const { retryOf, ...params } = (route.params ?? {}) as Retry;
+  const refused = useAccountStores().outbox.entries.find(retryOf);
+  const submit = useSubmit();
+  const newOrigin = useOrigin();
+
+  const [opened] = useState({ values: options.initialValues, version: edited?.version });
+  // Once the person has been told of someone else's change, saving again goes on top of it.
+  const [knowsOfConflict, setKnowsOfConflict] = useState(false);
+
+  async function save(
+    input: Input,
+    values: Values,
+    standingRefusal: Problem | undefined,
+  ): Promise<SaveResult> {
+    const openingInput = schema.cast(toInput(opened.values), { assert: false });
+    const version = knowsOfConflict ? edited?.version : opened.version;
+    const origin = newOrigin();
+    const context = {
+      ...origin,
+      id: refused?.record?.id ?? origin.id,
+      values,
+      standingRefusal,
+      edit: { ...changedFields(openingInput, input), version },
+    };
+    const objection = await options.beforeSave?.(context);
+    if (objection) return objection;
+
+    const outcome = await submit(
+      {
+        change: options.change(input, context),
+        photos: options.photos?.(context),
+        form: {
+          screen: route.name,
+          params,
+          values: edited ? changedFields(opened.values, values) : values,
+        },
+        replaces: retryOf,
+      },
+      options.savedMessage,
+    );
+
+    if (outcome.status !== 'refused') return null;
+    if (outcome.problem.code === 'changed_meanwhile') setKnowsOfConflict(true);
+    return outcome.problem;
+  }
+
+  return useForm({
+    ...options,
+    initialValues: { ...options.initialValues, ...refused?.form?.values },
+    initialRefusal: refused?.refusal,
+    save,
+  });
+}

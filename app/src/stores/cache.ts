@@ -1,0 +1,130 @@
+import type { Identity } from '@dutylane/domain/accounts/account';
+import { createStore } from 'zustand/vanilla';
+import { identity } from '../services/accounts';
+import type { RecordChange } from '../services/change';
+import { type Failure, isPassing, type Reply, type Send } from '../services/http';
+import { SavedAnswers } from './saved-answers';
+import type { Shelf } from './storage';
+
+/** Enough for every screen to catch up. Older ones only matter to answers that get refreshed anyway. */
+const MAX_LANDED = 200;
+
+export interface LandedChange extends RecordChange {
+  stamp: number;
+}
+
+interface CacheState {
+  /** Why the latest refresh of a path failed. */
+  failures: Record<string, Failure | undefined>;
+  /** Changes that the server has accepted. They lie over the answers that are older than they are. */
+  landed: LandedChange[];
+}
+
+/** One account's reads: the saved answer at once, then a fresh one. A failed refresh loses nothing. */
+export class Cache {
+  readonly store = createStore<CacheState>(() => ({ failures: {}, landed: [] }));
+  readonly saved: SavedAnswers;
+  private readonly watchers = new Set<string[]>();
+  private readonly underway = new Map<string, Promise<void>>();
+  private essentialPaths: string[] = [];
+  private closed = false;
+
+  constructor(
+    shelf: Shelf,
+    private readonly send: Send,
+  ) {
+    this.saved = new SavedAnswers(shelf, {
+      isEssential: (path) => path === identity.path || this.essentialPaths.includes(path),
+      isOnScreen: (path) => this.watchedPaths().includes(path),
+    });
+  }
+
+  get identity(): Identity | undefined {
+    return this.saved.get(identity.path)?.data as Identity | undefined;
+  }
+
+  /** Refreshes the paths now, and again after every change, until the returned function is called. */
+  watch(paths: string[]): () => void {
+    this.watchers.add(paths);
+    void this.refresh(paths);
+    return () => this.watchers.delete(paths);
+  }
+
+  /** Names what must be saved before anyone opens it. */
+  keepSaved(paths: string[]): void {
+    this.essentialPaths = paths;
+    void this.refresh(paths);
+  }
+
+  async refresh(paths: string[]): Promise<void> {
+    await Promise.all(paths.map((path) => this.underway.get(path) ?? this.fetch(path)));
+  }
+
+  /** Asks anew for what is on screen. An answer already on its way could predate the reason for asking. */
+  async refreshWatched(): Promise<void> {
+    await Promise.all(this.watchedPaths().map((path) => this.fetch(path)));
+  }
+
+  async refreshAll(): Promise<void> {
+    await Promise.all([this.refreshWatched(), this.refresh(this.essentialPaths)]);
+  }
+
+  noteLanded(change: RecordChange): void {
+    const landed = [...this.store.getState().landed, { ...change, stamp: this.saved.nextStamp() }];
+    this.store.setState({ landed: landed.slice(-MAX_LANDED) });
+  }
+
+  /** The identity stays, because the app cannot open offline without it. */
+  freeStorage(): Promise<void> {
+    return this.saved.unstore(this.companyPaths());
+  }
+
+  stop(): void {
+    this.closed = true;
+  }
+
+  wipe(): Promise<void> {
+    return this.saved.forget(this.saved.paths());
+  }
+
+  record(path: string, reply: Reply, stamp = this.saved.nextStamp()): void {
+    if (reply.ok) {
+      if (path === identity.path) this.forgetIfStandingChanged(reply.data as Identity);
+      void this.saved.put(path, reply, stamp);
+    } else if (!isPassing(reply)) {
+      // The record is gone, or is no longer this member's to see.
+      void this.saved.forget([path]);
+    }
+    this.store.setState(({ failures }) => ({
+      failures: { ...failures, [path]: reply.ok ? undefined : reply },
+    }));
+  }
+
+  private fetch(path: string): Promise<void> {
+    if (this.closed) return Promise.resolve();
+    const stamp = this.saved.nextStamp();
+    const fetching: Promise<void> = this.send({ method: 'GET', path }).then((reply) => {
+      if (this.underway.get(path) !== fetching) return this.underway.get(path);
+      this.underway.delete(path);
+      if (!this.closed) this.record(path, reply, stamp);
+    });
+    this.underway.set(path, fetching);
+    return fetching;
+  }
+
+  /** What was saved under another company or role is not theirs to see now. */
+  private forgetIfStandingChanged({ member }: Identity): void {
+    const before = this.identity?.member;
+    if (!before || (before.uid === member?.uid && before.role === member.role)) return;
+    void this.saved.forget(this.companyPaths());
+    this.store.setState({ landed: [] });
+  }
+
+  private companyPaths(): string[] {
+    return this.saved.paths().filter((path) => path !== identity.path);
+  }
+
+  private watchedPaths(): string[] {
+    return [...new Set([...this.watchers].flat())];
+  }
+}

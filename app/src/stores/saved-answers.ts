@@ -1,0 +1,141 @@
+import type { Shelf } from './storage';
+
+/** Half of what Android gives AsyncStorage, so there is always room for the outbox. */
+export const MAX_CACHE_BYTES = 3_000_000;
+/** Android cannot read back a value of 2 MB. */
+const MAX_ANSWER_BYTES = 1_900_000;
+
+export interface Stamped<Data = unknown> {
+  data: Data;
+  /** Orders answers and changes: a higher stamp was asked for later. */
+  stamp: number;
+}
+
+interface Answer {
+  text: string;
+  stamp: number;
+  bytes: number;
+  isStored: boolean;
+  data?: unknown;
+}
+
+function storedBytes(path: string, text: string): number {
+  const keyAndStampAllowance = 100;
+  return new TextEncoder().encode(path + text).length + keyAndStampAllowance;
+}
+
+/** The server's latest answer for each path, in memory and in storage, within a size limit. */
+export class SavedAnswers {
+  private readonly answers = new Map<string, Answer>();
+  private lastStamp = 0;
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly usage: {
+      isEssential: (path: string) => boolean;
+      isOnScreen: (path: string) => boolean;
+    },
+  ) {}
+
+  async load(): Promise<void> {
+    for (const [path, stored] of await this.shelf.readAll()) {
+      const stamp = Number.parseInt(stored, 10);
+      const text = stored.slice(stored.indexOf('\n') + 1);
+      this.answers.set(path, { text, stamp, bytes: storedBytes(path, text), isStored: true });
+      this.lastStamp = Math.max(this.lastStamp, stamp);
+    }
+  }
+
+  nextStamp(): number {
+    this.lastStamp += 1;
+    return this.lastStamp;
+  }
+
+  /** An answer is parsed when it is first needed. Its data stays the same object until it changes. */
+  get(path: string): Stamped | undefined {
+    const answer = this.answers.get(path);
+    if (!answer) return undefined;
+    answer.data ??= JSON.parse(answer.text);
+    return { data: answer.data, stamp: answer.stamp };
+  }
+
+  /** The newest copy of a record, whether it was read alone or in a list. */
+  findRecord(listPath: string, id: string): Stamped | undefined {
+    const ownPath = `${listPath}/${id}`;
+    const [newest] = [...this.answers]
+      .filter(
+        ([path, { text }]) =>
+          path === ownPath || (path.split('?')[0] === listPath && text.includes(`"id":"${id}"`)),
+      )
+      .sort(([, a], [, b]) => b.stamp - a.stamp)
+      .map(([path]) => path);
+
+    const answer = newest ? this.get(newest) : undefined;
+    if (!answer || newest === ownPath) return answer;
+    const { items } = answer.data as { items: { id: string }[] };
+    return { data: items.find((item) => item.id === id), stamp: answer.stamp };
+  }
+
+  /** Takes effect at once. Storing follows, and may fail: the answer can always be fetched again. */
+  async put(
+    path: string,
+    { text, data }: { text: string; data: unknown },
+    stamp: number,
+  ): Promise<void> {
+    const previous = this.answers.get(path);
+    const answer =
+      previous?.text === text
+        ? previous
+        : { text, data, stamp, bytes: storedBytes(path, text), isStored: false };
+    answer.stamp = stamp;
+    if (answer.isStored) return;
+
+    answer.isStored = true;
+    this.answers.set(path, answer);
+    const evicted = this.evictWhatDoesNotFit();
+    try {
+      await Promise.all([
+        this.shelf.remove([...evicted, path]),
+        this.shelf.write(evicted.includes(path) ? [] : [[path, `${stamp}\n${text}`]]),
+      ]);
+    } catch {
+      answer.isStored = false;
+    }
+  }
+
+  forget(paths: string[]): Promise<void> {
+    for (const path of paths) this.answers.delete(path);
+    return this.shelf.remove(paths);
+  }
+
+  /** Gives up their room in storage, while the screens keep what they show. */
+  unstore(paths: string[]): Promise<void> {
+    for (const [path, answer] of this.answers) if (paths.includes(path)) answer.isStored = false;
+    return this.shelf.remove(paths);
+  }
+
+  paths(): string[] {
+    return [...this.answers.keys()];
+  }
+
+  /** Room goes to the essentials first, then to the newest answers. */
+  private evictWhatDoesNotFit(): string[] {
+    const rank = (path: string): number => Number(this.usage.isEssential(path));
+    const mostWantedFirst = [...this.answers].sort(
+      ([a, first], [b, second]) => rank(b) - rank(a) || second.stamp - first.stamp,
+    );
+
+    let room = MAX_CACHE_BYTES;
+    const evicted: string[] = [];
+    for (const [path, answer] of mostWantedFirst) {
+      if (answer.bytes <= Math.min(room, MAX_ANSWER_BYTES)) {
+        room -= answer.bytes;
+        continue;
+      }
+      evicted.push(path);
+      answer.isStored = false;
+      if (!this.usage.isOnScreen(path) && !this.usage.isEssential(path)) this.answers.delete(path);
+    }
+    return evicted;
+  }
+}
