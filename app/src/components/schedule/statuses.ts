@@ -1,0 +1,51 @@
+import { troubleOn, VEHICLE_TROUBLE_NAMES } from '@dutylane/domain/dispatch/attention';
+import { unitLabel, type Vehicle } from '@dutylane/domain/fleet/vehicle';
+import { type Health, healthOf, type SlotCoverage } from '@dutylane/domain/schedule/coverage';
+import { type CancelReason, hasEnded, type Shift } from '@dutylane/domain/schedule/shift';
+import { clockLabel } from '@dutylane/domain/schedule/timing';
+import { countOf } from '@dutylane/domain/text/count-of';
+import type { Shown } from '../../services/read';
+import { QUEUED, type Status, type Statuses } from '../shared/StatusChip';
+
+export const HEALTH_LOOKS: Record<Health, Status> = {
+  healthy: { tone: 'good', icon: 'checkmark-circle', label: 'Covered' },
+  gap: { tone: 'warning', icon: 'warning', label: 'Below minimum for a time' },
+  short: { tone: 'bad', icon: 'alert-circle', label: 'Short' },
+};
+
+export function coverageStatus(slot: SlotCoverage): Status {
+  return { ...HEALTH_LOOKS[healthOf(slot)], label: `${slot.covered}/${slot.minDrivers} drivers` };
+}
+
+/** "Needs 1 driver", or "Below minimum 18:00–05:30" */
+export function needLabel(slot: SlotCoverage): string {
+  if (slot.short) return `Needs ${countOf(slot.minDrivers - slot.covered, 'driver')}`;
+  return `Below minimum ${slot.gaps.map(clockLabel).join(', ')}`;
+}
+
+export const CANCEL_REASON_NAMES: Record<CancelReason, string> = {
+  by_hand: 'Cancelled by hand',
+  time_off: 'Approved time off',
+  deactivation: 'The driver was deactivated',
+  rule_change: 'Its rule changed',
+  holiday: 'Company holiday',
+};
+
+export function shiftStatuses(shift: Shown<Shift>): Statuses {
+  return [
+    shift.status === 'cancelled' && { label: 'Cancelled', tone: 'neutral', icon: 'close-circle' },
+    shift.offered && { label: 'Offered', tone: 'info', icon: 'swap-horizontal' },
+    shift.queued && QUEUED,
+  ];
+}
+
+/** "Unit 12 is out of service", for a shift that is still to be worked with it. */
+export function vehicleWarning(
+  shift: Shift,
+  vehicle: Vehicle | undefined,
+  now: Date,
+): string | undefined {
+  if (!vehicle || shift.status === 'cancelled' || hasEnded(shift, now)) return undefined;
+  const trouble = troubleOn(shift.date, vehicle);
+  return trouble ? `${unitLabel(vehicle)} is ${VEHICLE_TROUBLE_NAMES[trouble]}` : undefined;
+}

@@ -1,0 +1,38 @@
+import { type CalendarDate, isWithin, mondayOf, weekOf } from '@dutylane/domain/calendar/dates';
+import { useMemo } from 'react';
+import { useMembership } from '../../context/membership';
+import * as dispatchApi from '../../services/dispatch';
+import * as rulesApi from '../../services/rules';
+import * as scheduleApi from '../../services/schedule';
+import { type Reading, useRead, useSaved } from '../shared/useRead';
+import { useNames } from '../team/useNames';
+import { type WeekRow, weekRows } from './week-rows';
+
+/** The rows of the week around a date: everyone's shifts, or the member's own with what they could take. */
+export function useWeek(date: CalendarDate, showsEveryone: boolean): Reading<WeekRow[]> {
+  const { member, today } = useMembership();
+  const monday = mondayOf(date);
+  const week = useMemo(() => weekOf(monday), [monday]);
+
+  // Own shifts come from the answer that is always saved, where that covers the week.
+  const coming = scheduleApi.comingWeeks(today);
+  const ownRange = isWithin(week.from, coming) && isWithin(week.to, coming) ? coming : week;
+  const { data, failure } = useRead(
+    showsEveryone ? scheduleApi.shifts(week) : scheduleApi.shifts(ownRange, member.uid),
+  );
+
+  const shifts = data?.items;
+  const coverage = useRead(scheduleApi.coverage(week)).data;
+  const openings = useRead(!showsEveryone && week.to >= today ? dispatchApi.openings(week) : null)
+    .data?.items;
+  const holidays = useSaved(rulesApi.holidays).data?.items;
+  const { people } = useNames();
+
+  const rows = useMemo(
+    () =>
+      shifts &&
+      weekRows({ week, shifts, coverage, openings, holidays, people, showsNeeds: showsEveryone }),
+    [week, shifts, coverage, openings, holidays, people, showsEveryone],
+  );
+  return { data: rows, failure };
+}
