@@ -1,0 +1,99 @@
+import { rangeLabel } from '@dutylane/domain/calendar/labels';
+import { nextGap } from '@dutylane/domain/dispatch/cover';
+import { groupBy } from '@dutylane/domain/lists/group-by';
+import { worstSlot } from '@dutylane/domain/schedule/coverage';
+import { countOf } from '@dutylane/domain/text/count-of';
+import { datesOf, type TimeOffRequest } from '@dutylane/domain/time-off/request';
+import type { RequestReview, SlotImpact } from '@dutylane/domain/time-off/review';
+import type { ReactElement } from 'react';
+import { RecordList, section } from '../../components/frames/RecordList';
+import { Card } from '../../components/shared/Card';
+import { Notice } from '../../components/shared/Notice';
+import { RecordCard } from '../../components/shared/RecordCard';
+import { StatusChip } from '../../components/shared/StatusChip';
+import { BalanceChangeMeter } from '../../components/time-off/BalanceMeter';
+import { ImpactCard } from '../../components/time-off/ImpactCard';
+import { REQUEST_LOOKS } from '../../components/time-off/looks';
+import { useMembership } from '../../context/membership';
+import { useRead } from '../../hooks/shared/useRead';
+import { useNames } from '../../hooks/team/useNames';
+import { useTypes } from '../../hooks/time-off/useTypes';
+import { useStack } from '../../navigation/routes';
+import * as timeOffApi from '../../services/time-off';
+
+type OtherAway = RequestReview['othersAway'][number];
+
+/** For each day: the slots that this request leaves wanting, or else the day's worst. */
+function tellingSlots(slots: SlotImpact[]): SlotImpact[] {
+  return [...groupBy(slots, (slot) => slot.date).values()].flatMap((ofDay) => {
+    const leftWanting = ofDay.filter((slot) => slot.couldCover !== null);
+    return leftWanting.length > 0 ? leftWanting : (worstSlot(ofDay) ?? []);
+  });
+}
+
+/** The balance, each day's coverage and who else is away, under the request's summary. */
+export function Review({
+  request,
+  summary,
+}: {
+  request: TimeOffRequest;
+  summary: ReactElement;
+}): ReactElement {
+  const navigation = useStack();
+  const { now } = useMembership();
+  const { nameOf } = useNames();
+  const type = useTypes().find(request.typeId);
+  const reading = useRead(timeOffApi.review(request.id));
+  const { balances = [], coverage = [], othersAway = [], shiftsToCancel = 0 } = reading.data ?? {};
+  const isPending = request.status === 'pending';
+
+  function renderSlot(slot: SlotImpact): ReactElement {
+    const wantsCover = !isPending && !slot.unplanned && nextGap(slot, now);
+    const findCover = (): void =>
+      navigation.navigate('FindCover', { ruleId: slot.ruleId, date: slot.date });
+    return <ImpactCard slot={slot} onFindCover={wantsCover ? findCover : undefined} />;
+  }
+
+  function renderOther(other: OtherAway): ReactElement {
+    return (
+      <RecordCard
+        icon="person"
+        title={nameOf(other.driverUid)}
+        detail={rangeLabel(datesOf(other))}
+        end={<StatusChip {...REQUEST_LOOKS[other.status]} />}
+        onPress={() => navigation.push('Request', { id: other.id })}
+      />
+    );
+  }
+
+  return (
+    <RecordList<SlotImpact | OtherAway>
+      reading={reading}
+      header={
+        <>
+          {summary}
+          {balances.map((change) => (
+            <Card key={change.after.year}>
+              <BalanceChangeMeter change={change} type={type} />
+            </Card>
+          ))}
+          {isPending && reading.data && (
+            <Notice
+              text={
+                shiftsToCancel > 0
+                  ? `Approving cancels ${countOf(shiftsToCancel, 'shift')}.`
+                  : 'Approving cancels no shifts.'
+              }
+            />
+          )}
+        </>
+      }
+      items={[
+        ...section(isPending ? 'Coverage if approved' : 'Coverage', tellingSlots(coverage)),
+        ...section('Also off, or asking to be', othersAway),
+      ]}
+      keyOf={(item) => ('ruleId' in item ? `${item.ruleId} ${item.date}` : item.id)}
+      renderItem={(item) => ('ruleId' in item ? renderSlot(item) : renderOther(item))}
+    />
+  );
+}
