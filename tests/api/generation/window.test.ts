@@ -88,3 +88,10 @@ describe('the eight weeks that Generate covers', () => {
     ]);
   });
 });
+
+it('does not find another company’s rule to generate', async () => {
+  const { rule } = await companyWithRule();
+  const stranger = await newAdmin(server);
+
+  expect((await stranger.send('POST', `/rules/${rule.id}/generate`)).status).toBe(404);
+});
