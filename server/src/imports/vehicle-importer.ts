@@ -4,6 +4,7 @@ import { vehicleFile, type VehicleValues } from '@dutylane/domain/spreadsheets/v
 import { sql } from 'drizzle-orm';
 import { inBatches } from '../database/rows';
 import { vehicles } from '../database/tables/vehicles';
+import { resetReminders } from '../fleet/send-reminders';
 import { loadVehicles } from '../fleet/vehicle-queries';
 import type { Importer } from './importer';
 
@@ -23,13 +24,14 @@ export const vehicleImporter: Importer<VehicleValues, ImportedVehicle, Vehicle> 
     return planVehicles(rows, await loadVehicles(scope));
   },
 
-  async save({ db, company }, { toAdd, toUpdate }) {
-    const added = toAdd.map((vehicle) => ({ ...vehicle, companyId: company.id }));
+  async save(write, { toAdd, toUpdate }) {
+    const added = toAdd.map((vehicle) => ({ ...vehicle, companyId: write.company.id }));
     for (const batch of inBatches([...added, ...toUpdate])) {
-      await db
+      await write.db
         .insert(vehicles)
         .values(batch)
         .onConflictDoUpdate({ target: vehicles.id, set: CHANGES });
     }
+    await resetReminders(write);
   },
 };

@@ -63,6 +63,17 @@ it('holds each cell to the limits of the form', async () => {
   ]);
 });
 
+it('reminds again of a due date that was changed and changed back', async () => {
+  await addVehicle(admin, { nextInspection: '2027-06-20' });
+  await server.runJobs();
+  await importVehicles('Unit,Next inspection', '12,2028-06-20');
+  await importVehicles('Unit,Next inspection', '12,2027-06-20');
+
+  await server.runJobs();
+
+  expect(await itemsOf(admin, '/alerts')).toHaveLength(2);
+});
+
 it('leaves the status of a stored vehicle alone', async () => {
   await addVehicle(admin);
 
