@@ -23,7 +23,7 @@ async function generate(write: Write, rules: Rule[]): Promise<GenerationSummary>
   const plan = await inSlices(planShifts({ roster, slots, laterSlots, exclusions }));
 
   await saveDuties(write, plan.duties);
-  for (const rule of rules) await markGenerated(write, rule, lastDateOf(rule));
+  await markGenerated(write, rules, lastDateOf);
   return { created: plan.duties.length, shortSlots: plan.shortSlots };
 }
 

@@ -3,7 +3,7 @@ import type { CalendarDate } from '@dutylane/domain/calendar/dates';
 import { generatedThrough } from '@dutylane/domain/planner/horizon';
 import type { Duty } from '@dutylane/domain/schedule/roster';
 import type { Rule } from '@dutylane/domain/schedule/rule';
-import { eq, type Param, sql } from 'drizzle-orm';
+import { type Param, sql } from 'drizzle-orm';
 import { inBatches } from '../database/rows';
 import type { LockedScope } from '../database/scope';
 import { rules, shifts } from '../database/tables/schedule';
@@ -40,11 +40,14 @@ export async function saveDuties(scope: LockedScope, duties: Duty[]): Promise<vo
 /** The version stays, so an admin who has the rule's editor open can still save it. */
 export async function markGenerated(
   scope: LockedScope,
-  rule: Rule,
-  through: CalendarDate,
+  generated: Rule[],
+  lastDateOf: (rule: Rule) => CalendarDate,
 ): Promise<void> {
-  await scope.db
-    .update(rules)
-    .set({ lastGeneratedThrough: generatedThrough(rule, through), lastGeneratedOn: scope.today })
-    .where(eq(rules.id, rule.id));
+  const ids = generated.map((rule) => rule.id);
+  const dates = generated.map((rule) => generatedThrough(rule, lastDateOf(rule)));
+  await scope.db.execute(sql`
+    update ${rules}
+    set last_generated_through = done.through, last_generated_on = ${scope.today}
+    from unnest(${sql.param(ids)}::uuid[], ${sql.param(dates)}::date[]) as done(id, through)
+    where ${rules.id} = done.id`);
 }

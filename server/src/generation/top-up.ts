@@ -46,6 +46,6 @@ export async function topUpSchedule(scope: LockedScope): Promise<void> {
   const duties = plan.duties.filter((duty) => duty.when.date <= horizon);
   const shortSlots = plan.shortSlots.filter((slot) => slot.date <= horizon);
   await saveDuties(scope, duties);
-  for (const rule of due) await markGenerated(scope, rule, horizon);
+  await markGenerated(scope, due, () => horizon);
   await tellAdmins(scope, shortSlots);
 }
