@@ -1,12 +1,12 @@
 import { dayLabel } from '@dutylane/domain/calendar/labels';
-import { type AttentionItem, VEHICLE_TROUBLE_NAMES } from '@dutylane/domain/dispatch/attention';
-import { unitLabel } from '@dutylane/domain/fleet/vehicle';
+import type { AttentionItem } from '@dutylane/domain/dispatch/attention';
 import { shiftLabel } from '@dutylane/domain/schedule/timing';
 import { countOf } from '@dutylane/domain/text/count-of';
 import { requestedTimeLabel } from '@dutylane/domain/time-off/request';
 import type { ReactElement } from 'react';
+import { useMembership } from '../../context/membership';
 import { useStack } from '../../navigation/routes';
-import { needLabel } from '../schedule/statuses';
+import { needLabel, troubleLabel } from '../schedule/statuses';
 import { RecordCard } from '../shared/RecordCard';
 
 export function attentionKey(item: AttentionItem): string {
@@ -23,6 +23,7 @@ export function AttentionRow({
   nameOf: (uid: string) => string;
 }): ReactElement {
   const navigation = useStack();
+  const { today } = useMembership();
   switch (item.kind) {
     case 'slot':
       return (
@@ -30,7 +31,7 @@ export function AttentionRow({
           icon="people"
           tone={item.slot.short ? 'bad' : 'warning'}
           title={needLabel(item.slot)}
-          detail={[shiftLabel(item.slot), item.slot.ruleName].filter(Boolean).join(' · ')}
+          detail={[shiftLabel(item.slot), item.slot.ruleName].filter(Boolean).join('\n')}
           onPress={() =>
             navigation.navigate('FindCover', { ruleId: item.slot.ruleId, date: item.date })
           }
@@ -41,7 +42,7 @@ export function AttentionRow({
         <RecordCard
           icon="bus"
           tone="bad"
-          title={`${unitLabel(item.vehicle)} is ${VEHICLE_TROUBLE_NAMES[item.trouble]}`}
+          title={troubleLabel(item.vehicle, item.trouble, today)}
           detail={`${countOf(item.shiftCount, 'shift')}, from ${dayLabel(item.date)}`}
           onPress={() => navigation.navigate('Spares', { vehicleId: item.vehicle.id })}
         />

@@ -6,11 +6,16 @@ export function relativeDayLabel(date: CalendarDate, today: CalendarDate): strin
   return date === today ? `Today, ${shortDateLabel(date)}` : dayLabel(date);
 }
 
-/** "Mon–Fri", "Sat, Sun" or "Every day" */
+/** "Mon–Fri", "Sun–Thu", "Sat, Sun" or "Every day" */
 export function weekdaysLabel(weekdays: number[]): string {
-  const inOrder = WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday));
-  const labels = inOrder.map(weekdayLabel);
-  if (labels.length === 7) return 'Every day';
-  const isOneRun = WEEKDAYS_FROM_MONDAY.join('').includes(inOrder.join(''));
-  return isOneRun && labels.length > 2 ? `${labels[0]}–${labels.at(-1)}` : labels.join(', ');
+  if (weekdays.length === 7) return 'Every day';
+  const [first, ...otherRunStarts] = weekdays.filter(
+    (weekday) => !weekdays.includes((weekday + 6) % 7),
+  );
+  if (first !== undefined && otherRunStarts.length === 0 && weekdays.length > 2) {
+    return `${weekdayLabel(first)}–${weekdayLabel((first + weekdays.length - 1) % 7)}`;
+  }
+  return WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday))
+    .map(weekdayLabel)
+    .join(', ');
 }

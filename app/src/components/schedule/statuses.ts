@@ -1,4 +1,8 @@
-import { troubleOn, VEHICLE_TROUBLE_NAMES } from '@dutylane/domain/dispatch/attention';
+import {
+  troubleOn,
+  VEHICLE_TROUBLE_NAMES,
+  type VehicleTrouble,
+} from '@dutylane/domain/dispatch/attention';
 import { unitLabel, type Vehicle } from '@dutylane/domain/fleet/vehicle';
 import { type Health, healthOf, type SlotCoverage } from '@dutylane/domain/schedule/coverage';
 import { type CancelReason, hasEnded, type Shift } from '@dutylane/domain/schedule/shift';
@@ -39,13 +43,19 @@ export function shiftStatuses(shift: Shown<Shift>): Statuses {
   ];
 }
 
-/** "Unit 12 is out of service", for a shift that is still to be worked with it. */
+/** "Unit 12 is out of service", or "Unit 9 will be past its inspection date" */
+export function troubleLabel(vehicle: Vehicle, trouble: VehicleTrouble, today: string): string {
+  const verb = troubleOn(today, vehicle) === trouble ? 'is' : 'will be';
+  return `${unitLabel(vehicle)} ${verb} ${VEHICLE_TROUBLE_NAMES[trouble]}`;
+}
+
+/** Why the vehicle should not go out on a shift that is still to be worked. */
 export function vehicleWarning(
   shift: Shift,
   vehicle: Vehicle | undefined,
-  now: Date,
+  { now, today }: { now: Date; today: string },
 ): string | undefined {
   if (!vehicle || shift.status === 'cancelled' || hasEnded(shift, now)) return undefined;
   const trouble = troubleOn(shift.date, vehicle);
-  return trouble ? `${unitLabel(vehicle)} is ${VEHICLE_TROUBLE_NAMES[trouble]}` : undefined;
+  return trouble ? troubleLabel(vehicle, trouble, today) : undefined;
 }

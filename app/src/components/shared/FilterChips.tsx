@@ -16,6 +16,7 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>): 
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
+      style={styles.edgeToEdge}
       contentContainerStyle={styles.row}
     >
       {options.map((option) => {
@@ -39,7 +40,8 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>): 
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.tight },
+  edgeToEdge: { marginHorizontal: -space.gutter },
+  row: { gap: space.tight, paddingHorizontal: space.gutter },
   chip: {
     alignItems: 'center',
     paddingHorizontal: space.card,

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { colors, layout, type Tone } from '../../theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { StatusChips, type Statuses } from './StatusChip';
+import { type Status, StatusChip, StatusChips, type Statuses } from './StatusChip';
 import { Text } from './Text';
 
 export interface RecordLineProps {
@@ -39,23 +39,26 @@ export function Chevron(): ReactElement {
   return <Icon name="chevron-forward" color={colors.secondary} />;
 }
 
+/** Below this width, counted in text-sized points, a chip beside the title would squeeze it. */
+const ROOM_FOR_CHIP = 360;
+
 interface Props extends RecordLineProps {
+  /** The record's one status. It sits beside the title where there is room. */
+  status?: Status;
   statuses?: Statuses;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-export function RecordCard({
-  statuses = [],
-  end,
-  onPress,
-  children,
-  ...line
-}: Props): ReactElement {
+export function RecordCard(props: Props): ReactElement {
+  const { status, statuses = [], end, onPress, children, ...line } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const chip =
+    status && width / fontScale >= ROOM_FOR_CHIP ? <StatusChip {...status} /> : undefined;
   return (
     <Card onPress={onPress}>
-      <RecordLine {...line} end={end ?? (onPress && <Chevron />)} />
-      <StatusChips statuses={statuses} />
+      <RecordLine {...line} end={chip ?? end ?? (onPress && <Chevron />)} />
+      <StatusChips statuses={[!chip && status, ...statuses]} />
       {children}
     </Card>
   );

@@ -14,4 +14,4 @@ export function SectionTitle({ title, end }: { title: string; end?: ReactNode })
   );
 }
 
-const styles = StyleSheet.create({ title: { ...layout.spread, minHeight: 28 } });
+const styles = StyleSheet.create({ title: { ...layout.spread, marginTop: 4 } });

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useMembership } from '../../context/membership';
 import type { Shown } from '../../services/read';
 import { RecordCard } from '../shared/RecordCard';
-import { QUEUED, StatusChip } from '../shared/StatusChip';
+import { QUEUED } from '../shared/StatusChip';
 import { REQUEST_LOOKS, TYPE_ICONS } from './looks';
 
 interface Props {
@@ -22,18 +22,14 @@ export function RequestCard({ request, type, memberName, onPress, children }: Pr
   const typeName = type?.name ?? 'Time off';
   const year = yearOf(request.startDate);
   const needsYear = year !== yearOf(today) && year === yearOf(request.endDate);
-  const details = [
-    memberName && typeName,
-    requestedTimeLabel(request),
-    needsYear && year,
-    `${request.hours}\u00a0h`,
-  ];
+  const when = [requestedTimeLabel(request), needsYear && year].filter(Boolean).join(', ');
+  const what = [memberName && typeName, `${request.hours}\u00a0h`].filter(Boolean).join(' · ');
   return (
     <RecordCard
       icon={TYPE_ICONS[type?.key ?? 'other']}
       title={memberName ?? typeName}
-      detail={details.filter(Boolean).join(' · ')}
-      end={<StatusChip {...(request.queued ? QUEUED : REQUEST_LOOKS[request.status])} />}
+      detail={`${when}\n${what}`}
+      status={request.queued ? QUEUED : REQUEST_LOOKS[request.status]}
       onPress={onPress}
     >
       {children}

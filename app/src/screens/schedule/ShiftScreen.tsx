@@ -47,7 +47,7 @@ export function ShiftScreen({ route, navigation }: ScreenProps<'Shift'>): ReactE
   const { nameOf } = useNames();
   if (!shift) return <NoDataScreen title="Shift" failure={failure} />;
 
-  const warning = vehicleWarning(shift, vehicle, now);
+  const warning = vehicleWarning(shift, vehicle, { now, today });
   const findSpare =
     vehicle && can(member, 'fleet.manage')
       ? () => navigation.navigate('Spares', { vehicleId: vehicle.id })

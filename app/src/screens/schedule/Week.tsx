@@ -69,7 +69,7 @@ export function Week({
         shift={shift}
         driverName={showsEveryone ? nameOf(shift.driverUid) : undefined}
         vehicle={vehicle}
-        vehicleWarning={vehicleWarning(shift, vehicle, now)}
+        vehicleWarning={vehicleWarning(shift, vehicle, { now, today })}
         onPress={() => navigation.navigate('Shift', { id: shift.id })}
       />
     );

@@ -7,7 +7,7 @@ import { RecordList } from '../../components/frames/RecordList';
 import { Screen } from '../../components/frames/Screen';
 import { FilterChips } from '../../components/shared/FilterChips';
 import { RecordCard } from '../../components/shared/RecordCard';
-import { QUEUED, StatusChip } from '../../components/shared/StatusChip';
+import { QUEUED } from '../../components/shared/StatusChip';
 import { INVITE_LOOKS, ROLE_ICONS } from '../../components/team/looks';
 import { useMembership } from '../../context/membership';
 import { useRead } from '../../hooks/shared/useRead';
@@ -35,7 +35,7 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElem
         detail={[ROLE_NAMES[invite.role], personUid && nameOf(personUid)]
           .filter(Boolean)
           .join(' · ')}
-        end={<StatusChip {...(invite.queued ? QUEUED : INVITE_LOOKS[inviteStatus(invite, now)])} />}
+        status={invite.queued ? QUEUED : INVITE_LOOKS[inviteStatus(invite, now)]}
         onPress={() => navigation.navigate('Invite', { id: invite.id })}
       />
     );

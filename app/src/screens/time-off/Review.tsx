@@ -10,7 +10,6 @@ import { RecordList, section } from '../../components/frames/RecordList';
 import { Card } from '../../components/shared/Card';
 import { Notice } from '../../components/shared/Notice';
 import { RecordCard } from '../../components/shared/RecordCard';
-import { StatusChip } from '../../components/shared/StatusChip';
 import { BalanceChangeMeter } from '../../components/time-off/BalanceMeter';
 import { ImpactCard } from '../../components/time-off/ImpactCard';
 import { REQUEST_LOOKS } from '../../components/time-off/looks';
@@ -60,7 +59,7 @@ export function Review({
         icon="person"
         title={nameOf(other.driverUid)}
         detail={rangeLabel(datesOf(other))}
-        end={<StatusChip {...REQUEST_LOOKS[other.status]} />}
+        status={REQUEST_LOOKS[other.status]}
         onPress={() => navigation.push('Request', { id: other.id })}
       />
     );
