@@ -1,0 +1,28 @@
+/** Runs every `.test.tsx` under both phone presets. The `.test.ts` files run under Vitest. */
+
+// No test company is in this timezone, so code that leans on the phone's own zone fails.
+process.env.TZ = 'America/Sao_Paulo';
+// Expo's own fetch needs native code. This leaves Node's in place.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+function projectFor(platform) {
+  const babel = {
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/app', '<rootDir>/tests'],
+    testMatch: ['**/*.test.tsx'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', babel] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list))',
+    ],
+  };
+}
+
+export default {
+  projects: [projectFor('ios'), projectFor('android')],
+  testTimeout: 180_000,
+};
