@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import * as dispatchApi from '../../services/dispatch';
 
 function SlotSummary({ slot, shift, available }: CoverOptions): ReactElement {
-  const detail = [slot.ruleName, shift && needLabel(slot)].filter(Boolean).join(' · ');
+  const detail = [slot.ruleName, shift && needLabel(slot)].filter(Boolean).join('\n');
   return (
     <>
       <RecordCard

@@ -48,12 +48,14 @@ export function ProfileScreen({ hasPushToken }: { hasPushToken: boolean }): Reac
             detail="Your shifts in your own calendar"
             onPress={() => navigation.navigate('CalendarFeed')}
           />
-          <MenuRow
-            icon="share"
-            title="Export"
-            detail="Spreadsheets for payroll and records"
-            onPress={() => navigation.navigate('Export')}
-          />
+          {can(member, 'fleet.manage') && (
+            <MenuRow
+              icon="share"
+              title="Export"
+              detail="Spreadsheets for payroll and records"
+              onPress={() => navigation.navigate('Export')}
+            />
+          )}
           {unsent.length > 0 && (
             <MenuRow
               icon="cloud-upload"

@@ -1,4 +1,5 @@
-import { shiftLabel } from '@dutylane/domain/schedule/timing';
+import { dayLabel } from '@dutylane/domain/calendar/labels';
+import { hoursLabel } from '@dutylane/domain/schedule/timing';
 import { countOf } from '@dutylane/domain/text/count-of';
 import type { ReactElement } from 'react';
 import { RecordList, section } from '../../components/frames/RecordList';
@@ -7,6 +8,7 @@ import { coverageStatus } from '../../components/schedule/statuses';
 import { Button } from '../../components/shared/Button';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { RecordCard } from '../../components/shared/RecordCard';
+import { Text } from '../../components/shared/Text';
 import { useMembership } from '../../context/membership';
 import { useOpenTarget } from '../../hooks/alerts/useOpenTarget';
 import type { ScreenProps } from '../../navigation/routes';
@@ -43,11 +45,15 @@ export function GeneratedScreen({ route }: ScreenProps<'Generated'>): ReactEleme
           <RecordCard
             icon="people"
             tone="bad"
-            title={shiftLabel(slot)}
-            detail={slot.why}
-            statuses={[coverageStatus(slot)]}
+            title={dayLabel(slot.date)}
+            detail={slot.ruleName || hoursLabel(slot)}
+            status={coverageStatus(slot)}
             onPress={() => openDay(slot.date)}
-          />
+          >
+            <Text variant="detail">
+              {needLabel(slot)}. {slot.why}.
+            </Text>
+          </RecordCard>
         )}
       />
     </Screen>
