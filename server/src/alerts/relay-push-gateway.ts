@@ -8,8 +8,12 @@ import { sessions } from '../database/tables/accounts';
 import { members } from '../database/tables/team';
 import type { PushGateway, SessionToken } from './push-gateway';
 
-const IOS = { platform: 1, topic: APP_ID };
-const ANDROID = { platform: 2 };
+/** expo-notifications reads a notification's data from under `body`. Android's data holds only text. */
+function platformFields(platform: string | null, target: AlertTarget): object {
+  return platform === 'ios'
+    ? { platform: 1, topic: APP_ID, data: { body: { target } } }
+    : { platform: 2, data: { body: JSON.stringify({ target }) } };
+}
 
 const relayAnswerSchema = yup.object({
   counts: yup.number().required(),
@@ -61,11 +65,12 @@ export class RelayPushGateway implements PushGateway {
     const notifications = phones.map((phone) => ({
       notif_id: phone.id,
       tokens: [phone.token],
-      ...(phone.platform === 'ios' ? IOS : ANDROID),
       title,
       message: body,
-      // expo-notifications reads a notification's data from under `body`.
-      data: { body: { target } },
+      // Without a sound an iPhone stays silent, and the relay gives Android no priority.
+      sound: 'default',
+      priority: 'high',
+      ...platformFields(phone.platform, target),
     }));
     await this.post(`${this.relayUrl.replace(/(\/api\/push)?\/?$/, '')}/api/push`, notifications);
   }

@@ -43,7 +43,9 @@ describe('a send to the relay', () => {
         platform: 2,
         title: 'New shift',
         message: 'Mon, Jun 7',
-        data: { body: { target: TARGET } },
+        sound: 'default',
+        priority: 'high',
+        data: { body: JSON.stringify({ target: TARGET }) },
       },
     ]);
   });
@@ -54,6 +56,14 @@ describe('a send to the relay', () => {
     await sendToAdmin();
 
     expect(notificationsSent()).toMatchObject([{ platform: 1, topic: 'com.dutylane.app' }]);
+  });
+
+  it('gives an iPhone the target as an object', async () => {
+    await register(admin, 'phone', 'ios');
+
+    await sendToAdmin();
+
+    expect(notificationsSent()).toMatchObject([{ data: { body: { target: TARGET } } }]);
   });
 
   it.each(['', '/', '/api/push', '/api/push/'])(
