@@ -2,7 +2,7 @@ import { API_MARK_HEADER } from '@dutylane/domain/api/headers';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { crossOriginOpenerPolicy, crossOriginResourcePolicy } from 'helmet';
 import { pino } from 'pino';
-import { systemClock } from '../server/src/clock';
+import { type Clock, systemClock } from '../server/src/clock';
 import { createServer } from '../server/src/create-server';
 import { openDatabase } from '../server/src/database/database';
 import { HourlyJobs } from '../server/src/jobs/hourly-jobs';
@@ -19,6 +19,7 @@ export interface DevServerOptions {
   previewOrigin?: string;
   /** More addresses that the sign-in page may hand a code to. */
   extraRedirects?: string[];
+  clock?: Clock;
 }
 
 export interface DevServer {
@@ -46,7 +47,14 @@ function admitBrowserPreview(server: NestExpressApplication, origins: string[]):
 
 /** Migrates the database, and starts the real server with the push fake in place of a relay. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, host, port, previewOrigin, extraRedirects = [] } = options;
+  const {
+    databaseUrl,
+    host,
+    port,
+    previewOrigin,
+    extraRedirects = [],
+    clock = systemClock,
+  } = options;
   const previewOrigins = previewOrigin ? spellingsOf(previewOrigin) : [];
   const settings = readSettings({ DATABASE_URL: databaseUrl, HOST: host, PORT: String(port) });
   settings.signInRedirects.push(
@@ -58,7 +66,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const db = openDatabase(settings);
   const push = new PushFake();
   const log = pino({ level: 'error' });
-  const server = await createServer({ settings, db, clock: systemClock, push, log });
+  const server = await createServer({ settings, db, clock, push, log });
   admitBrowserPreview(server, previewOrigins);
   await server.listen(port, host);
 

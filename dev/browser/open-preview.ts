@@ -1,5 +1,4 @@
 /** Runs the whole product in Chromium, on a database of its own. Screenshots and the browser test use it. */
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -7,16 +6,18 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
-import { promisify } from 'node:util';
 import express from 'express';
 import { type Browser, chromium } from 'playwright-core';
 import { createDatabase, databaseUrlOf, dropDatabase, onPostgresServer } from '../postgres';
+import { runExpo } from './run-expo';
 import { type DevServer, startDevServer } from '../server';
 
 export interface Preview {
   url: string;
   server: DevServer;
   browser: Browser;
+  /** Where the server's clock stands still and each phone's starts. Without it they keep real time. */
+  now?: Date;
   close: () => Promise<void>;
 }
 
@@ -32,24 +33,11 @@ function findChromium(): string {
 
 async function exportPreview(): Promise<string> {
   const folder = await mkdtemp(join(tmpdir(), 'dutylane-preview-'));
-  await promisify(execFile)(
-    'npx',
-    ['expo', 'export', '--platform', 'web', '--output-dir', folder],
-    {
-      cwd: new URL('../preview', import.meta.url),
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        CI: '1',
-      },
-    },
-  );
+  await runExpo('dev/preview', ['export', '--platform', 'web', '--output-dir', folder]);
   return folder;
 }
 
-export async function openPreview(): Promise<Preview> {
+export async function openPreview(now?: Date): Promise<Preview> {
   const executablePath = findChromium();
   const folder = await exportPreview();
   const files = express().use(express.static(folder)).listen(0, '127.0.0.1');
@@ -63,6 +51,7 @@ export async function openPreview(): Promise<Preview> {
     host: '127.0.0.1',
     port: 0,
     previewOrigin,
+    clock: now && { now: () => now },
   });
   const browser = await chromium.launch({ executablePath });
 
@@ -70,6 +59,7 @@ export async function openPreview(): Promise<Preview> {
     url: `${previewOrigin}/?api=${new URL(server.url).port}`,
     server,
     browser,
+    now,
     async close() {
       await browser.close();
       await server.stop();

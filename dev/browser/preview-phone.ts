@@ -17,6 +17,8 @@ export class PreviewPhone {
       deviceScaleFactor: 2,
       timezoneId: 'America/Chicago',
     });
+    // It runs on from there, since animations end by the clock.
+    if (preview.now) await context.clock.setSystemTime(preview.now);
     const page = await context.newPage();
     page.on('dialog', (dialog) => void dialog.accept());
     await page.goto(preview.url);
