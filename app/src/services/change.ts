@@ -24,7 +24,12 @@ export interface RecordChange {
   /** Null when the record is removed. */
   value: object | null;
   isNew?: boolean;
+  /** The change leaves the version alone, so a higher one in its answer is someone else's doing. */
+  keepsVersion?: boolean;
 }
+
+/** An action on any other record raises its version, as an edit does. */
+const ACTIONS_KEEP_VERSION: Subject[] = ['vehicle'];
 
 /** A write that may be queued. It is stored on the phone as it is, so it holds plain data only. */
 export interface Change extends Pick<HttpRequest, 'method' | 'path' | 'body'> {
@@ -84,7 +89,7 @@ export function changesOf<Item extends Identified>(subject: Subject, path: strin
       method: 'POST',
       path: `${pathOf(record)}/${action}`,
       body,
-      record: recordOf(record),
+      record: { ...recordOf(record), keepsVersion: ACTIONS_KEEP_VERSION.includes(subject) },
     }),
     remove: (label, record) => ({
       label,

@@ -4,7 +4,7 @@ import { type AxiosResponse, create } from 'axios';
 
 const TIMEOUT_MS = 15_000;
 /** For uploads, and for work such as Generate that the server may rightly take long over. */
-const SLOW_TIMEOUT_MS = 120_000;
+const SLOW_TIMEOUT_FACTOR = 8;
 
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'PATCH' | 'PUT' | 'DELETE';
@@ -51,7 +51,11 @@ function replyOf<Data>({ status, headers, data: text }: AxiosResponse<string>): 
 }
 
 /** `onReach` hears after each request whether the server answered. */
-export function createSend(serverUrl: string, onReach: (reached: boolean) => void): Send {
+export function createSend(
+  serverUrl: string,
+  onReach: (reached: boolean) => void,
+  timeoutMs = TIMEOUT_MS,
+): Send {
   const client = create({ baseURL: serverUrl, responseType: 'text', validateStatus: null });
 
   return async <Data>(request: HttpRequest, token?: string) => {
@@ -60,7 +64,7 @@ export function createSend(serverUrl: string, onReach: (reached: boolean) => voi
         method: request.method,
         url: request.path,
         data: request.body,
-        timeout: request.slow ? SLOW_TIMEOUT_MS : TIMEOUT_MS,
+        timeout: request.slow ? timeoutMs * SLOW_TIMEOUT_FACTOR : timeoutMs,
         headers: {
           Authorization: token && `Bearer ${token}`,
           'Content-Type': request.contentType,

@@ -1,7 +1,6 @@
-import type { Device } from '../device/device';
 import type { Failure, HttpRequest, Send } from '../services/http';
 import { Cache } from './cache';
-import { Outbox } from './outbox';
+import { Outbox, type OutboxDevice } from './outbox';
 import { Shelf, type Storage } from './storage';
 
 export interface Credential {
@@ -19,10 +18,18 @@ export interface AccountStores extends Credential {
 export interface AccountParts {
   send: Send;
   storage: Storage;
-  device: Pick<Device, 'photos' | 'randomId'>;
+  device: OutboxDevice;
   isOnline: () => boolean;
 }
 
+const CACHE_PREFIX = 'cache:';
+
+/** Removes what an interrupted sign-out left behind. If it fails, the next start tries again. */
+export async function wipeAllCaches(storage: Storage): Promise<void> {
+  await new Shelf(storage, CACHE_PREFIX).clear().catch(() => undefined);
+}
+
+/** Never rejects, whatever state the storage is in. */
 export async function openAccountStores(
   credential: Credential,
   { send: sendAs, storage, device, isOnline }: AccountParts,
@@ -36,7 +43,7 @@ export async function openAccountStores(
     return reply;
   };
 
-  const cache = new Cache(new Shelf(storage, `cache:${accountId}:`), send);
+  const cache = new Cache(new Shelf(storage, `${CACHE_PREFIX}${accountId}:`), send);
   const outbox = new Outbox({
     accountId,
     shelf: new Shelf(storage, `outbox:${accountId}:`),
@@ -45,6 +52,6 @@ export async function openAccountStores(
     device,
     isOnline,
   });
-  await Promise.all([cache.saved.load(), outbox.load()]);
+  await Promise.all([cache.load(), outbox.open()]);
   return { ...credential, send, cache, outbox };
 }

@@ -8,6 +8,8 @@ import type { Shelf } from './storage';
 
 /** Enough for every screen to catch up. Older ones only matter to answers that get refreshed anyway. */
 const MAX_LANDED = 200;
+/** They are saved among the answers, so that a sent record still shows after a restart offline. */
+const LANDED_PATH = 'landed';
 
 export interface LandedChange extends RecordChange {
   stamp: number;
@@ -34,13 +36,19 @@ export class Cache {
     private readonly send: Send,
   ) {
     this.saved = new SavedAnswers(shelf, {
-      isEssential: (path) => path === identity.path || this.essentialPaths.includes(path),
+      isEssential: (path) => [identity.path, LANDED_PATH, ...this.essentialPaths].includes(path),
       isOnScreen: (path) => this.watchedPaths().includes(path),
     });
   }
 
   get identity(): Identity | undefined {
     return this.saved.get(identity.path)?.data as Identity | undefined;
+  }
+
+  async load(): Promise<void> {
+    await this.saved.load();
+    const landed = this.saved.get(LANDED_PATH)?.data;
+    if (Array.isArray(landed)) this.store.setState({ landed: landed as LandedChange[] });
   }
 
   /** Refreshes the paths now, and again after every change, until the returned function is called. */
@@ -70,8 +78,11 @@ export class Cache {
   }
 
   noteLanded(change: RecordChange): void {
-    const landed = [...this.store.getState().landed, { ...change, stamp: this.saved.nextStamp() }];
-    this.store.setState({ landed: landed.slice(-MAX_LANDED) });
+    if (this.closed) return;
+    const stamp = this.saved.nextStamp();
+    const landed = [...this.store.getState().landed, { ...change, stamp }].slice(-MAX_LANDED);
+    this.saved.put(LANDED_PATH, { text: JSON.stringify(landed), data: landed }, stamp);
+    this.store.setState({ landed });
   }
 
   /** The identity stays, because the app cannot open offline without it. */
@@ -83,17 +94,20 @@ export class Cache {
     this.closed = true;
   }
 
+  /** Stops for good, so that an answer still on its way is not saved afterwards. */
   wipe(): Promise<void> {
-    return this.saved.forget(this.saved.paths());
+    this.stop();
+    return this.saved.clear();
   }
 
   record(path: string, reply: Reply, stamp = this.saved.nextStamp()): void {
+    if (this.closed) return;
     if (reply.ok) {
       if (path === identity.path) this.forgetIfStandingChanged(reply.data as Identity);
-      void this.saved.put(path, reply, stamp);
+      this.saved.put(path, reply, stamp);
     } else if (!isPassing(reply)) {
       // The record is gone, or is no longer this member's to see.
-      void this.saved.forget([path]);
+      this.saved.forget([path]);
     }
     this.store.setState(({ failures }) => ({
       failures: { ...failures, [path]: reply.ok ? undefined : reply },
@@ -106,18 +120,19 @@ export class Cache {
     const fetching: Promise<void> = this.send({ method: 'GET', path }).then((reply) => {
       if (this.underway.get(path) !== fetching) return this.underway.get(path);
       this.underway.delete(path);
-      if (!this.closed) this.record(path, reply, stamp);
+      this.record(path, reply, stamp);
     });
     this.underway.set(path, fetching);
     return fetching;
   }
 
-  /** What was saved under another company or role is not theirs to see now. */
+  /** What was saved or asked for under another company or role is not theirs to see now. */
   private forgetIfStandingChanged({ member }: Identity): void {
     const before = this.identity?.member;
     if (!before || (before.uid === member?.uid && before.role === member.role)) return;
-    void this.saved.forget(this.companyPaths());
-    this.store.setState({ landed: [] });
+    this.saved.forget(this.companyPaths());
+    this.underway.clear();
+    this.store.setState({ landed: [], failures: {} });
   }
 
   private companyPaths(): string[] {

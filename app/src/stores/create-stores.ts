@@ -1,14 +1,12 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 import { createSend } from '../services/http';
+import { Connection } from './connection';
 import { Messages } from './messages';
 import { Session, type SessionParts } from './session';
 import type { Storage } from './storage';
 
-const PROBE_EVERY_MS = 10_000;
-
 export interface Stores {
-  /** Online means that our server answered the latest request. A Wi-Fi login page is offline. */
   connection: StoreApi<{ online: boolean }>;
   session: Session;
   messages: Messages;
@@ -19,42 +17,37 @@ export interface Stores {
 export type StoresDevice = SessionParts['device'] &
   Pick<Device, 'onNetworkChange' | 'onForeground'>;
 
-export function createStores(serverUrl: string, device: StoresDevice, storage: Storage): Stores {
-  const connection = createStore(() => ({ online: true }));
-  const isOnline = (): boolean => connection.getState().online;
-  const send = createSend(serverUrl, (online) => connection.setState({ online }));
+export function createStores(
+  serverUrl: string,
+  device: StoresDevice,
+  storage: Storage,
+  timeoutMs?: number,
+): Stores {
+  const connection = new Connection();
+  const send = createSend(serverUrl, (reached) => connection.setOnline(reached), timeoutMs);
   const messages = new Messages();
   const session = new Session({
     serverUrl,
     device,
     storage,
     send,
-    isOnline,
+    isOnline: () => connection.isOnline,
     onShutOut: (problem) => messages.sayFailed(problem.message),
   });
-
-  function probeIfOffline(): void {
-    if (!isOnline()) void send({ method: 'GET', path: '/health' });
-  }
+  const probe = (): void => void send({ method: 'GET', path: '/health' });
+  const catchUp = (): void => void session.catchUp();
 
   function start(): () => void {
-    void session.restore().then(() => session.catchUp());
-    const probing = setInterval(probeIfOffline, PROBE_EVERY_MS);
+    void session.restore().then(catchUp);
     const subscriptions = [
-      device.onNetworkChange((connected) =>
-        connected ? probeIfOffline() : connection.setState({ online: false }),
-      ),
-      device.onForeground(() => void session.catchUp()),
-      connection.subscribe((now, before) => {
-        if (now.online && !before.online) void session.catchUp();
-      }),
+      connection.follow({ device, probe, catchUp }),
+      device.onForeground(catchUp),
     ];
     return () => {
-      clearInterval(probing);
       for (const unsubscribe of subscriptions) unsubscribe();
       session.stop();
     };
   }
 
-  return { connection, session, messages, start };
+  return { connection: connection.store, session, messages, start };
 }

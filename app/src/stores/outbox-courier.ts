@@ -1,3 +1,4 @@
+import type { Identity } from '@dutylane/domain/accounts/account';
 import type { Problem } from '@dutylane/domain/api/problem';
 import type { Photos } from '../device/device';
 import { type Failure, isPassing, localProblem, type Reply, type Send } from '../services/http';
@@ -13,12 +14,15 @@ export interface CourierParts {
   entries: OutboxEntries;
   send: Send;
   photos: Pick<Photos, 'formPart'>;
-  companyId: () => string | undefined;
+  identity: () => Identity | undefined;
   onSaved: (entry: Entry, answer: object) => Promise<void>;
   onRefused: (entry: Entry, problem: Problem) => Promise<void>;
   /** Nothing more can be sent for now. */
   onRest: () => void;
 }
+
+/** What a round does after an entry: go on, go on and leave that entry for the next round, or end. */
+type NextStep = 'continue' | 'pass' | 'rest';
 
 function refusedHere(code: string, message: string): Failure {
   return { ok: false, status: 422, problem: localProblem(code, message) };
@@ -37,10 +41,7 @@ export class Courier {
   /** Starts a round, or joins the one under way. */
   deliver(): Promise<void> {
     clearTimeout(this.timer);
-    this.round ??= this.sendAll()
-      // Storage failed. The entry is still there, and replaying it is safe.
-      .catch(() => undefined)
-      .then(() => this.rest());
+    this.round ??= this.sendAll().then(() => this.rest());
     return this.round;
   }
 
@@ -56,33 +57,44 @@ export class Courier {
   private async sendAll(): Promise<void> {
     const passed = new Set<string>();
     for (let entry = this.nextReady(passed); entry; entry = this.nextReady(passed)) {
-      const reply = await this.sendOne(entry);
-      if (this.stopped) return;
-
-      if (reply.ok) {
-        this.nextWaitMs = FIRST_WAIT_MS;
-        await this.parts.onSaved(entry, reply.data);
-      } else if (reply.status === 500) {
-        this.serverErrors.set(
-          entry.idempotencyKey,
-          (this.serverErrors.get(entry.idempotencyKey) ?? 0) + 1,
-        );
-        if (!this.isStuck(entry)) return;
-        passed.add(entry.id);
-      } else if (isPassing(reply) || reply.status === 401) {
-        return;
-      } else {
-        await this.parts.onRefused(entry, reply.problem);
-      }
+      // If storage fails, the entry is still there, and replaying it is safe.
+      const step = await this.attempt(entry).catch((): NextStep => 'pass');
+      if (step === 'rest') return;
+      if (step === 'pass') passed.add(entry.id);
     }
   }
 
+  private async attempt(entry: Entry): Promise<NextStep> {
+    // Until the identity is fetched, there is no telling which company the entry would go to.
+    if (!this.parts.identity()) return 'rest';
+    const reply = await this.sendOne(entry);
+    if (this.stopped) return 'rest';
+
+    if (reply.ok) {
+      await this.parts.onSaved(entry, reply.data);
+      this.nextWaitMs = FIRST_WAIT_MS;
+      return 'continue';
+    }
+    if (reply.status === 500) {
+      const { idempotencyKey } = entry;
+      this.serverErrors.set(idempotencyKey, (this.serverErrors.get(idempotencyKey) ?? 0) + 1);
+      return this.isStuck(entry) ? 'pass' : 'rest';
+    }
+    if (isPassing(reply) || reply.status === 401) return 'rest';
+    await this.parts.onRefused(entry, reply.problem);
+    return 'continue';
+  }
+
+  /** Photos go last, so that a signal too weak for an upload never holds up a sick call. */
   private nextReady(passed = new Set<string>()): Entry | undefined {
-    const { entries } = this.parts;
     if (this.stopped) return undefined;
-    return entries.queued.find(
-      (entry) => !passed.has(entry.id) && !entry.after.some((id) => entries.find(id)),
+    const { all } = this.parts.entries;
+    const unsent = new Set(all.map(({ id }) => id));
+    const ready = all.filter(
+      ({ id, refusal, after }) =>
+        !refusal && !passed.has(id) && !after.some((earlier) => unsent.has(earlier)),
     );
+    return ready.find((entry) => !entry.photo) ?? ready[0];
   }
 
   private async sendOne({
@@ -94,7 +106,7 @@ export class Courier {
     companyId,
   }: Entry): Promise<Reply<object>> {
     const { send, photos } = this.parts;
-    if (companyId !== this.parts.companyId()) {
+    if (companyId !== this.parts.identity()?.company?.id) {
       return refusedHere(
         'other_company',
         'This was entered for a company that you have since left.',

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
-import type { Entry } from './outbox-entry';
+import { type Entry, entryFrom } from './outbox-entry';
 import type { Shelf } from './storage';
 
 /** The outbox's entries, in order. Storage is written first, so what shows here survives a restart. */
 export class OutboxEntries {
   readonly store = createStore<{ entries: Entry[] }>(() => ({ entries: [] }));
-  private lastPosition = 0;
+  private isLoaded = false;
 
   constructor(
     private readonly shelf: Shelf,
@@ -16,32 +16,30 @@ export class OutboxEntries {
     return this.store.getState().entries;
   }
 
-  get queued(): Entry[] {
-    return this.all.filter((entry) => !entry.refusal);
-  }
-
   find(id: string | undefined): Entry | undefined {
     return this.all.find((entry) => entry.id === id);
   }
 
   nextPosition(): number {
-    this.lastPosition += 1;
-    return this.lastPosition;
+    return (this.all.at(-1)?.position ?? 0) + 1;
   }
 
+  /** Does nothing once it has worked. */
   async load(): Promise<void> {
-    this.show((await this.shelf.readAll()).map(([, text]) => JSON.parse(text) as Entry));
-    this.lastPosition = this.all.at(-1)?.position ?? 0;
+    if (this.isLoaded) return;
+    this.show((await this.shelf.readAll()).map(([id, text]) => entryFrom(id, text)));
+    this.isLoaded = true;
   }
 
   /** Adds or replaces entries. Rejects if storage is full even once the cache has made way. */
   async save(entries: Entry[]): Promise<void> {
     const items = entries.map((entry): [string, string] => [entry.id, JSON.stringify(entry)]);
     try {
-      await this.shelf.write(items);
-    } catch {
-      await this.makeRoom();
-      await this.shelf.write(items);
+      await this.writeMakingRoom(items);
+    } catch (error) {
+      // iOS may have kept some of them. They would be sent after a restart, unknown to anyone.
+      await this.shelf.remove(entries.map(({ id }) => id).filter((id) => !this.find(id)));
+      throw error;
     }
     this.show([...this.allBut(entries), ...entries]);
   }
@@ -49,6 +47,15 @@ export class OutboxEntries {
   async remove(entries: Entry[]): Promise<void> {
     await this.shelf.remove(entries.map((entry) => entry.id));
     this.show(this.allBut(entries));
+  }
+
+  private async writeMakingRoom(items: [string, string][]): Promise<void> {
+    try {
+      await this.shelf.write(items);
+    } catch {
+      await this.makeRoom();
+      await this.shelf.write(items);
+    }
   }
 
   private allBut(entries: Entry[]): Entry[] {

@@ -1,5 +1,7 @@
 import type { Problem } from '@dutylane/domain/api/problem';
 import type { Change, RecordChange } from '../services/change';
+import { localProblem } from '../services/http';
+import { parseStored } from './storage';
 
 /** What it takes to open a form again as it was filled in. */
 export interface FilledForm {
@@ -25,6 +27,44 @@ export interface Entry extends Change {
   refusal?: Problem;
 }
 
+export const UNREADABLE = localProblem(
+  'unreadable',
+  'This is damaged, or is from a newer version of the app. Update the app, or enter it again.',
+);
+
+/** What cannot be read shows as refused. Its text stays in storage until the person discards it. */
+export function entryFrom(id: string, text: string): Entry {
+  const stored = parseStored(text) as Partial<Entry> | undefined;
+  if (stored?.format === 1 && stored.id === id) return stored as Entry;
+  return {
+    format: 1,
+    id,
+    position: 0,
+    idempotencyKey: id,
+    companyId: undefined,
+    after: [],
+    label: 'An entry that cannot be read',
+    method: 'POST',
+    path: '',
+    refusal: UNREADABLE,
+  };
+}
+
+/** The entries that need nobody's help: they are not refused, and don't wait behind one that is. */
+export function onTheirWay(entries: Entry[]): Entry[] {
+  const held = new Set<string>();
+  for (const { id, refusal, after } of entries) {
+    if (refusal || after.some((earlier) => held.has(earlier))) held.add(id);
+  }
+  return entries.filter(({ id }) => !held.has(id));
+}
+
+export function isSameRequest(a: Change, b: Change): boolean {
+  const requestOf = ({ method, path, body, photo }: Change): string =>
+    JSON.stringify([method, path, body, photo]);
+  return requestOf(a) === requestOf(b);
+}
+
 /** A change depends on an earlier change of its record, and on the making of any record that it names. */
 export function dependsOn(change: Change, { record }: Entry): boolean {
   if (!record) return false;
@@ -43,14 +83,15 @@ function versionOf(value: object | null | undefined): number | undefined {
  * conflict. If the version jumped further, someone else has been there, and the conflict stands.
  */
 export function following<Edit extends Change>(edit: Edit, saved: RecordChange): Edit {
-  const madeFrom = versionOf(edit.body);
-  if (
-    edit.record?.id !== saved.id ||
-    madeFrom === undefined ||
-    versionOf(saved.value) !== madeFrom + 1
-  )
-    return edit;
-  return { ...edit, body: { ...edit.body, version: madeFrom + 1 } };
+  const { record, body } = edit;
+  const madeFrom = versionOf(body);
+  if (record?.id !== saved.id || madeFrom === undefined || saved.keepsVersion) return edit;
+
+  const version = madeFrom + 1;
+  if (versionOf(saved.value) !== version) return edit;
+  // The record moves on too, because the next edit is made from it.
+  const value = { ...record.value, version };
+  return { ...edit, body: { ...body, version }, record: { ...record, value } };
 }
 
 /** The entries that are pointless without this one: all that build on the record which it makes. */

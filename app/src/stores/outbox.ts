@@ -1,13 +1,23 @@
 import type { Problem } from '@dutylane/domain/api/problem';
 import { createStore } from 'zustand/vanilla';
-import type { Device } from '../device/device';
+import type { Device, Photos } from '../device/device';
 import type { Change } from '../services/change';
 import { localProblem, type Send } from '../services/http';
 import type { Cache } from './cache';
 import { Courier } from './outbox-courier';
 import { OutboxEntries } from './outbox-entries';
-import { dependantsOf, dependsOn, type Entry, type FilledForm, following } from './outbox-entry';
+import {
+  dependantsOf,
+  dependsOn,
+  type Entry,
+  type FilledForm,
+  following,
+  isSameRequest,
+  onTheirWay,
+  UNREADABLE,
+} from './outbox-entry';
 import type { Shelf } from './storage';
+import { Turns } from './turns';
 
 export type Outcome = { status: 'saved' | 'queued' } | { status: 'refused'; problem: Problem };
 
@@ -16,8 +26,14 @@ export interface Submission {
   /** Sent after the change, and stored in the same step, so that neither is kept without the other. */
   photos?: Change[];
   form?: FilledForm;
+  /** Asked when a refusal comes. If the form has closed by then, the entry is kept for Retry. */
+  hasFormClosed?: () => boolean;
   /** The id of the refused entry that this one corrects. It takes that entry's place in the queue. */
   replaces?: string;
+}
+
+export interface OutboxDevice extends Pick<Device, 'randomId'> {
+  photos: Pick<Photos, 'formPart' | 'remove' | 'namesKeptFor'>;
 }
 
 interface OutboxParts {
@@ -25,10 +41,16 @@ interface OutboxParts {
   shelf: Shelf;
   send: Send;
   cache: Cache;
-  device: Pick<Device, 'photos' | 'randomId'>;
+  device: OutboxDevice;
   isOnline: () => boolean;
 }
 
+interface Submitter {
+  submission: Submission;
+  tell: (outcome: Outcome) => void;
+}
+
+const ALREADY_RETRIED = localProblem('already_retried', 'This is already being sent again.');
 const STORAGE_FULL = localProblem(
   'storage_full',
   'This phone has no room left to keep this. Free some space and try again.',
@@ -41,10 +63,9 @@ export class Outbox {
   /** The latest entry that was refused with nobody waiting to hear of it. */
   readonly latestRefused = createStore<{ entry?: Entry }>(() => ({}));
   /** The submitters who still wait for an answer, by entry id. */
-  private readonly waiting = new Map<
-    string,
-    { tell: (outcome: Outcome) => void; isRetry: boolean }
-  >();
+  private readonly waiting = new Map<string, Submitter>();
+  /** Whatever changes the entries takes a turn, since it reads them before it writes. */
+  private readonly turns = new Turns();
   private hasSavedAny = false;
 
   constructor(private readonly parts: OutboxParts) {
@@ -53,45 +74,33 @@ export class Outbox {
       entries: this.entries,
       send: parts.send,
       photos: parts.device.photos,
-      companyId: () => parts.cache.identity?.company?.id,
-      onSaved: (entry, answer) => this.onSaved(entry, answer),
-      onRefused: (entry, problem) => this.onRefused(entry, problem),
+      identity: () => parts.cache.identity,
+      onSaved: (entry, answer) => this.turns.take(() => this.onSaved(entry, answer)),
+      onRefused: (entry, problem) => this.turns.take(() => this.onRefused(entry, problem)),
       onRest: () => this.onRest(),
     });
   }
 
-  /** Also deletes the photos of forms that were never submitted. */
-  async load(): Promise<void> {
-    await this.entries.load();
-    const { photos } = this.parts.device;
-    const needed = this.entries.all.map((entry) => entry.photo);
-    for (const name of photos.namesKeptFor(this.parts.accountId))
-      if (!needed.includes(name)) photos.remove(name);
+  /** Never rejects. If storage cannot be read now, `resume` and `submit` try again. */
+  async open(): Promise<void> {
+    await this.entries
+      .load()
+      .then(() => this.removeUnsubmittedPhotos())
+      .catch(() => undefined);
+  }
+
+  async resume(): Promise<void> {
+    await this.turns.take(() => this.entries.load()).catch(() => undefined);
+    await this.courier.deliver();
   }
 
   /** Resolves with the server's answer, or as queued when there is none to be had now. */
   async submit(submission: Submission): Promise<Outcome> {
-    const replaced = this.entries.find(submission.replaces);
-    const replacedPhotos = replaced ? this.photosOf(replaced) : [];
-    const entry = {
-      ...this.newEntry(submission.change),
-      form: submission.form,
-      ...placeOf(replaced),
-    };
-    const photos = (submission.photos ?? []).map((photo) => ({
-      ...this.newEntry(photo),
-      after: [entry.id],
-    }));
-    try {
-      await this.entries.save([entry, ...photos]);
-      await this.entries.remove(replacedPhotos);
-    } catch {
-      return { status: 'refused', problem: STORAGE_FULL };
-    }
+    const stored = await this.turns.take(() => this.store(submission)).catch(() => STORAGE_FULL);
+    if ('code' in stored) return { status: 'refused', problem: stored };
 
     return new Promise((tell) => {
-      if (this.parts.isOnline())
-        this.waiting.set(entry.id, { tell, isRetry: replaced !== undefined });
+      if (this.parts.isOnline()) this.waiting.set(stored.id, { submission, tell });
       else tell({ status: 'queued' });
       void this.courier.deliver();
     });
@@ -99,23 +108,62 @@ export class Outbox {
 
   /** Throws away the entries, with all that is pointless without them. */
   async discard(entries: Entry[]): Promise<void> {
-    const doomed = entries.flatMap((entry) => [entry, ...dependantsOf(entry, this.entries.all)]);
-    await this.entries.remove(doomed);
-    for (const { photo } of doomed) if (photo) this.parts.device.photos.remove(photo);
+    await this.turns.take(async () => {
+      const doomed = entries.flatMap((entry) => [entry, ...dependantsOf(entry, this.entries.all)]);
+      await this.entries.remove(doomed);
+      for (const { photo } of doomed) if (photo) this.parts.device.photos.remove(photo);
+    });
     void this.courier.deliver();
   }
 
-  private newEntry(change: Change): Entry {
+  private removeUnsubmittedPhotos(): void {
+    const { all } = this.entries;
+    if (all.some((entry) => entry.refusal === UNREADABLE)) return;
+    const { photos } = this.parts.device;
+    for (const name of photos.namesKeptFor(this.parts.accountId))
+      if (!all.some((entry) => entry.photo === name)) photos.remove(name);
+  }
+
+  private async store({
+    change,
+    photos = [],
+    form,
+    replaces,
+  }: Submission): Promise<Entry | Problem> {
+    await this.entries.load();
+    const replaced = this.entries.find(replaces);
+    if (replaced && !replaced.refusal) return ALREADY_RETRIED;
+    if (replaced?.refusal === UNREADABLE) return UNREADABLE;
+
+    const entry = { ...this.newEntry(change, replaced), form };
+    const photosBefore = replaced ? this.photosOf(replaced) : [];
+    const addedPhotos = photosMissingFrom(photosBefore, photos).map((photo, index) => ({
+      ...this.newEntry(photo),
+      position: this.entries.nextPosition() + 1 + index,
+      after: [entry.id],
+    }));
+    await this.entries.remove(photosMissingFrom(photos, photosBefore));
+    await this.entries.save([entry, ...addedPhotos]);
+    return entry;
+  }
+
+  private newEntry(change: Change, replaced?: Entry): Entry {
     const { cache, device } = this.parts;
+    const current = cache.store.getState().landed.reduce(following, change);
+    const position = replaced?.position ?? this.entries.nextPosition();
+    // A replay can be refused though the first try was saved. The same key keeps that from doubling.
+    const isRepeat = replaced && isSameRequest(current, replaced);
     return {
-      ...cache.store.getState().landed.reduce(following, change),
+      ...current,
       format: 1,
-      id: device.randomId(),
-      position: this.entries.nextPosition(),
-      idempotencyKey: device.randomId(),
+      id: replaced?.id ?? device.randomId(),
+      position,
+      idempotencyKey: isRepeat ? replaced.idempotencyKey : device.randomId(),
       companyId: cache.identity?.company?.id,
-      after: this.entries.queued
-        .filter((earlier) => dependsOn(change, earlier))
+      after: onTheirWay(this.entries.all)
+        // A correction keeps its place, and may name a record that was made after it.
+        .filter((other) => other.position < position || other.record?.isNew)
+        .filter((other) => dependsOn(change, other))
         .map(({ id }) => id),
       refusal: undefined,
     };
@@ -133,7 +181,8 @@ export class Outbox {
       };
       // Stored before the entry goes: if the app closes in between, the replay leads back here.
       const later = this.entries.all.filter((other) => other.after.includes(entry.id));
-      await this.entries.save(later.map((other) => following(other, saved)));
+      const movedOn = later.map((other) => following(other, saved));
+      await this.entries.save(movedOn.filter((other) => !later.includes(other)));
       this.parts.cache.noteLanded(saved);
     }
     await this.entries.remove([entry]);
@@ -144,11 +193,16 @@ export class Outbox {
 
   /** An open form still holds the input, so its refusal leaves nothing behind. */
   private async onRefused(entry: Entry, problem: Problem): Promise<void> {
-    const isHeldByForm = this.waiting.get(entry.id)?.isRetry === false;
-    if (isHeldByForm || entry.minor) await this.entries.remove([entry, ...this.photosOf(entry)]);
-    else await this.entries.save([{ ...entry, refusal: problem }]);
+    const wasDiscarded = !this.entries.find(entry.id);
+    const submission = this.waiting.get(entry.id)?.submission;
+    const isHeard = submission !== undefined && !submission.hasFormClosed?.();
 
-    if (!entry.minor && !this.waiting.has(entry.id)) this.latestRefused.setState({ entry });
+    if (wasDiscarded || entry.minor || (isHeard && !submission.replaces)) {
+      await this.entries.remove([entry, ...this.photosOf(entry)]);
+    } else {
+      await this.entries.save([{ ...entry, refusal: problem }]);
+      if (!isHeard) this.latestRefused.setState({ entry });
+    }
     this.tell(entry.id, { status: 'refused', problem });
   }
 
@@ -164,6 +218,6 @@ export class Outbox {
   }
 }
 
-function placeOf(entry: Entry | undefined): Partial<Entry> {
-  return entry ? { id: entry.id, position: entry.position, after: entry.after } : {};
+function photosMissingFrom<Photo extends Change>(others: Change[], photos: Photo[]): Photo[] {
+  return photos.filter(({ photo }) => !others.some((other) => other.photo === photo));
 }

@@ -1,4 +1,4 @@
-import type { Shelf } from './storage';
+import { parseStored, type Shelf } from './storage';
 
 /** Half of what Android gives AsyncStorage, so there is always room for the outbox. */
 export const MAX_CACHE_BYTES = 3_000_000;
@@ -15,7 +15,6 @@ interface Answer {
   text: string;
   stamp: number;
   bytes: number;
-  isStored: boolean;
   data?: unknown;
 }
 
@@ -37,12 +36,17 @@ export class SavedAnswers {
     },
   ) {}
 
+  /** Never rejects. What cannot be read is dropped, since it can be fetched again. */
   async load(): Promise<void> {
-    for (const [path, stored] of await this.shelf.readAll()) {
-      const stamp = Number.parseInt(stored, 10);
-      const text = stored.slice(stored.indexOf('\n') + 1);
-      this.answers.set(path, { text, stamp, bytes: storedBytes(path, text), isStored: true });
-      this.lastStamp = Math.max(this.lastStamp, stamp);
+    try {
+      for (const [path, stored] of await this.shelf.readAll()) {
+        const stamp = Number.parseInt(stored, 10) || 0;
+        const text = stored.slice(stored.indexOf('\n') + 1);
+        this.answers.set(path, { text, stamp, bytes: storedBytes(path, text) });
+        this.lastStamp = Math.max(this.lastStamp, stamp);
+      }
+    } catch {
+      await this.clear();
     }
   }
 
@@ -55,8 +59,8 @@ export class SavedAnswers {
   get(path: string): Stamped | undefined {
     const answer = this.answers.get(path);
     if (!answer) return undefined;
-    answer.data ??= JSON.parse(answer.text);
-    return { data: answer.data, stamp: answer.stamp };
+    answer.data ??= parseStored(answer.text);
+    return answer.data === undefined ? undefined : { data: answer.data, stamp: answer.stamp };
   }
 
   /** The newest copy of a record, whether it was read alone or in a list. */
@@ -77,41 +81,31 @@ export class SavedAnswers {
   }
 
   /** Takes effect at once. Storing follows, and may fail: the answer can always be fetched again. */
-  async put(
-    path: string,
-    { text, data }: { text: string; data: unknown },
-    stamp: number,
-  ): Promise<void> {
+  put(path: string, { text, data }: { text: string; data: unknown }, stamp: number): void {
     const previous = this.answers.get(path);
     const answer =
-      previous?.text === text
-        ? previous
-        : { text, data, stamp, bytes: storedBytes(path, text), isStored: false };
-    answer.stamp = stamp;
-    if (answer.isStored) return;
+      previous?.text === text ? previous : { text, data, bytes: storedBytes(path, text) };
+    this.answers.set(path, { ...answer, stamp });
 
-    answer.isStored = true;
-    this.answers.set(path, answer);
     const evicted = this.evictWhatDoesNotFit();
-    try {
-      await Promise.all([
-        this.shelf.remove([...evicted, path]),
-        this.shelf.write(evicted.includes(path) ? [] : [[path, `${stamp}\n${text}`]]),
-      ]);
-    } catch {
-      answer.isStored = false;
-    }
+    void this.unstore(evicted);
+    if (!evicted.includes(path))
+      this.shelf.write([[path, `${stamp}\n${text}`]]).catch(() => undefined);
   }
 
-  forget(paths: string[]): Promise<void> {
+  forget(paths: string[]): void {
     for (const path of paths) this.answers.delete(path);
-    return this.shelf.remove(paths);
+    void this.unstore(paths);
   }
 
   /** Gives up their room in storage, while the screens keep what they show. */
-  unstore(paths: string[]): Promise<void> {
-    for (const [path, answer] of this.answers) if (paths.includes(path)) answer.isStored = false;
-    return this.shelf.remove(paths);
+  async unstore(paths: string[]): Promise<void> {
+    await this.shelf.remove(paths).catch(() => undefined);
+  }
+
+  async clear(): Promise<void> {
+    this.answers.clear();
+    await this.shelf.clear().catch(() => undefined);
   }
 
   paths(): string[] {
@@ -133,7 +127,6 @@ export class SavedAnswers {
         continue;
       }
       evicted.push(path);
-      answer.isStored = false;
       if (!this.usage.isOnScreen(path) && !this.usage.isEssential(path)) this.answers.delete(path);
     }
     return evicted;

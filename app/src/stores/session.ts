@@ -3,17 +3,22 @@ import type { Problem } from '@dutylane/domain/api/problem';
 import { createStore } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 import { identity } from '../services/accounts';
+import { localProblem } from '../services/http';
 import { type SignInDevice, signInThroughBrowser } from '../services/sign-in';
 import {
   type AccountParts,
   type AccountStores,
   type Credential,
   openAccountStores,
+  wipeAllCaches,
 } from './account-stores';
 import { SignOuts } from './sign-outs';
+import { parseStored } from './storage';
 
 /** The token is stored with its account's id, so an outbox can only ever replay as its author. */
 const CREDENTIAL_KEY = 'credential';
+
+const NOT_KEPT = localProblem('not_kept', 'This phone could not keep your sign-in. Try again.');
 
 export interface SessionParts extends AccountParts {
   serverUrl: string;
@@ -41,11 +46,9 @@ export class Session {
 
   /** Opens the stored session, without waiting for the network. */
   async restore(): Promise<void> {
-    // Android can lose the key to its secure store. Signing in again is the only way on.
-    const stored = await this.parts.device.secrets.get(CREDENTIAL_KEY).catch(() => null);
-    this.store.setState({
-      account: stored ? await this.open(JSON.parse(stored) as Credential) : null,
-    });
+    const credential = await this.storedCredential();
+    if (!credential) await wipeAllCaches(this.parts.storage);
+    this.switchTo(credential && (await this.open(credential)));
   }
 
   /** Gives the problem if signing in failed. Closing the page is no failure. */
@@ -62,10 +65,16 @@ export class Session {
     }
 
     const credential = { accountId: me.data.account.id, token };
-    await device.secrets.set(CREDENTIAL_KEY, JSON.stringify(credential));
+    try {
+      await device.secrets.set(CREDENTIAL_KEY, JSON.stringify(credential));
+    } catch {
+      await this.signOuts.tellServer(token);
+      return NOT_KEPT;
+    }
+    await wipeAllCaches(this.parts.storage);
     const account = await this.open(credential);
     account.cache.record(identity.path, me);
-    this.store.setState({ account });
+    this.switchTo(account);
     void this.catchUp();
     return null;
   }
@@ -74,11 +83,14 @@ export class Session {
   async signOut(): Promise<void> {
     const { account } = this;
     if (!account) return;
-    this.stop();
-    this.store.setState({ account: null });
-    await this.parts.device.secrets.remove(CREDENTIAL_KEY);
-    await Promise.all([account.cache.wipe(), this.signOuts.add(account.token)]);
-    await this.signOuts.finish();
+    this.switchTo(null);
+    // This comes first: once it is stored, the sign-out holds even if the app is closed.
+    await this.signOuts.add(account.token);
+    await Promise.allSettled([
+      this.parts.device.secrets.remove(CREDENTIAL_KEY),
+      account.cache.wipe(),
+    ]);
+    await this.signOuts.tellServer(account.token);
   }
 
   /** Does all that waited for a connection. */
@@ -86,14 +98,28 @@ export class Session {
     const { account } = this;
     await Promise.all([
       this.signOuts.finish(),
-      account?.outbox.courier.deliver(),
       account?.cache.refreshAll(),
+      // The identity comes first, in case the account has moved to another company meanwhile.
+      account?.cache.refresh([identity.path]).then(() => account.outbox.resume()),
     ]);
   }
 
   stop(): void {
     this.account?.outbox.courier.stop();
     this.account?.cache.stop();
+  }
+
+  private switchTo(account: AccountStores | null): void {
+    this.stop();
+    this.store.setState({ account });
+  }
+
+  private async storedCredential(): Promise<Credential | null> {
+    // Android can lose the key to its secure store. Signing in again is the only way on.
+    const text = await this.parts.device.secrets.get(CREDENTIAL_KEY).catch(() => null);
+    const { accountId, token } = (parseStored(text) ?? {}) as Partial<Credential>;
+    if (!accountId || !token || (await this.signOuts.has(token))) return null;
+    return { accountId, token };
   }
 
   private open(credential: Credential): Promise<AccountStores> {

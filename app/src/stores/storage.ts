@@ -1,9 +1,18 @@
-/** The part of AsyncStorage that the stores use. */
+/** The part of AsyncStorage that the stores use. It carries out writes in the order they are made. */
 export interface Storage {
   getAllKeys: () => Promise<readonly string[]>;
   multiGet: (keys: readonly string[]) => Promise<readonly (readonly [string, string | null])[]>;
   multiSet: (pairs: [string, string][]) => Promise<void>;
   multiRemove: (keys: readonly string[]) => Promise<void>;
+}
+
+/** Undefined if nothing is stored, or what is stored is damaged. */
+export function parseStored(text: string | null): unknown {
+  try {
+    return JSON.parse(text ?? '') ?? undefined;
+  } catch {
+    return undefined;
+  }
 }
 
 /** The keys that start with one prefix. Android allows about 2 MB a key, so each item has its own. */
@@ -14,8 +23,7 @@ export class Shelf {
   ) {}
 
   async readAll(): Promise<[name: string, text: string][]> {
-    const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
-    const pairs = await this.storage.multiGet(keys);
+    const pairs = await this.storage.multiGet(await this.keys());
     return pairs.flatMap(([key, text]) =>
       text === null ? [] : [[key.slice(this.prefix.length), text]],
     );
@@ -28,5 +36,14 @@ export class Shelf {
 
   async remove(names: string[]): Promise<void> {
     if (names.length > 0) await this.storage.multiRemove(names.map((name) => this.prefix + name));
+  }
+
+  async clear(): Promise<void> {
+    const keys = await this.keys();
+    if (keys.length > 0) await this.storage.multiRemove(keys);
+  }
+
+  private async keys(): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(this.prefix));
   }
 }
