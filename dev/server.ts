@@ -1,6 +1,6 @@
 import { API_MARK_HEADER } from '@dutylane/domain/api/headers';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { crossOriginOpenerPolicy, crossOriginResourcePolicy } from 'helmet';
+import { crossOriginResourcePolicy } from 'helmet';
 import { pino } from 'pino';
 import { type Clock, systemClock } from '../server/src/clock';
 import { createServer } from '../server/src/create-server';
@@ -37,12 +37,8 @@ function spellingsOf(origin: string): string[] {
 /** A phone needs none of this, so the production server allows none of it. */
 function admitBrowserPreview(server: NestExpressApplication, origins: string[]): void {
   server.enableCors({ origin: origins, exposedHeaders: [API_MARK_HEADER, 'content-disposition'] });
-  server.use(
-    // The preview shows photos from the API's origin.
-    crossOriginResourcePolicy({ policy: 'cross-origin' }),
-    // The sign-in page opens as a pop-up, which must stay in touch with the preview.
-    crossOriginOpenerPolicy({ policy: 'unsafe-none' }),
-  );
+  // The preview shows photos from the API's origin.
+  server.use(crossOriginResourcePolicy({ policy: 'cross-origin' }));
 }
 
 /** Migrates the database, and starts the real server with the push fake in place of a relay. */

@@ -8,5 +8,4 @@ const port = Number(
 );
 const serverUrl = `http://${location.hostname}:${port}`;
 
-Object.assign(document.body.style, { maxWidth: '430px', margin: 'auto' });
 registerRootComponent(() => <App device={browserDevice} serverUrl={serverUrl} />);
