@@ -4,7 +4,7 @@ import { countOf } from '@dutylane/domain/text/count-of';
 import type { ReactElement } from 'react';
 import { RecordList, section } from '../../components/frames/RecordList';
 import { Screen } from '../../components/frames/Screen';
-import { coverageStatus } from '../../components/schedule/statuses';
+import { coverageStatus, needLabel } from '../../components/schedule/statuses';
 import { Button } from '../../components/shared/Button';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { RecordCard } from '../../components/shared/RecordCard';

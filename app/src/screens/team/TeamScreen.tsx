@@ -20,7 +20,7 @@ import { useStack } from '../../navigation/routes';
 import * as teamApi from '../../services/team';
 
 function describe({ role, phone }: Colleague): string {
-  return [ROLE_NAMES[role], phone].filter(Boolean).join(' · ');
+  return [ROLE_NAMES[role], phone.replaceAll(' ', '\u00a0')].filter(Boolean).join(' · ');
 }
 
 export function TeamScreen(): ReactElement {
@@ -31,7 +31,7 @@ export function TeamScreen(): ReactElement {
   const members = reading.data?.items ?? [];
   const { query, setQuery, found } = useSearch(
     members,
-    (member) => `${member.displayName} ${describe(member)}`,
+    (member) => `${member.displayName} ${ROLE_NAMES[member.role]} ${member.phone}`,
   );
   const addMember = (): void => navigation.navigate('MemberEditor', {});
 
