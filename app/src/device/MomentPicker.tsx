@@ -7,6 +7,8 @@ import type { MomentPickerProps } from './device';
 
 type Mode = MomentPickerProps['mode'];
 
+const MONDAY = 1;
+
 /**
  * The native pickers work in the phone's timezone. Dates sit at noon, and times on a day with no
  * clock change, so what is picked reads back the same wherever the phone is.
@@ -29,8 +31,11 @@ function AndroidDialog({ mode, value, onClose }: MomentPickerProps): null {
       mode,
       value: toPickerDate(mode, value),
       is24Hour: true,
+      firstDayOfWeek: MONDAY,
       onValueChange: (_event, picked) => close(fromPickerDate(mode, picked)),
       onDismiss: () => close(null),
+      // Otherwise the field would count the dialog as open, and never open it again.
+      onError: () => close(null),
     });
   }, [mode, value]);
   return null;

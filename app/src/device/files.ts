@@ -22,7 +22,8 @@ export const files: Files = {
   async shareCsv(name, text) {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(text);
+    // As bytes, so that no conversion to a native string can drop the byte-order mark.
+    file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
 };
