@@ -9,8 +9,8 @@ import { delimiter, join } from 'node:path';
 import express from 'express';
 import { type Browser, chromium } from 'playwright-core';
 import { createDatabase, databaseUrlOf, dropDatabase, onPostgresServer } from '../postgres';
-import { runExpo } from './run-expo';
 import { type DevServer, startDevServer } from '../server';
+import { runExpo } from './run-expo';
 
 export interface Preview {
   url: string;
