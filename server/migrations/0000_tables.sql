@@ -312,6 +312,7 @@ CREATE INDEX "alerts_by_member" ON "alerts" USING btree ("company_id","member_ui
 CREATE INDEX "alerts_unread" ON "alerts" USING btree ("member_uid") WHERE "alerts"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "expenses_by_date" ON "expenses" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "expenses_by_vehicle" ON "expenses" USING btree ("vehicle_id","date");--> statement-breakpoint
+CREATE INDEX "expenses_corrected" ON "expenses" USING btree ("company_id") WHERE "expenses"."version" > 1;--> statement-breakpoint
 CREATE INDEX "expenses_by_issue" ON "expenses" USING btree ("issue_id") WHERE "expenses"."issue_id" is not null;--> statement-breakpoint
 CREATE INDEX "idempotency_keys_company" ON "idempotency_keys" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "issues_by_time" ON "issues" USING btree ("company_id","created_at");--> statement-breakpoint
@@ -321,6 +322,7 @@ CREATE INDEX "issues_open" ON "issues" USING btree ("company_id","vehicle_id") W
 CREATE INDEX "shifts_by_date" ON "shifts" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "shifts_by_driver" ON "shifts" USING btree ("driver_uid","date");--> statement-breakpoint
 CREATE INDEX "shifts_by_vehicle" ON "shifts" USING btree ("vehicle_id","date") WHERE "shifts"."vehicle_id" is not null;--> statement-breakpoint
+CREATE INDEX "shifts_offered" ON "shifts" USING btree ("company_id","date") WHERE "shifts"."offered";--> statement-breakpoint
 CREATE UNIQUE INDEX "shifts_one_seat" ON "shifts" USING btree ("rule_id","date","driver_uid") WHERE "shifts"."status" = 'scheduled';--> statement-breakpoint
 CREATE INDEX "invites_company" ON "invites" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "requests_by_start" ON "time_off_requests" USING btree ("company_id","start_date","id");--> statement-breakpoint
