@@ -19,9 +19,11 @@ export const identity: Read<Identity> = {
   path: '/me',
   overlay(saved, changes) {
     if (!saved?.member || !saved.company) return saved;
+    const { uid, role } = saved.member;
     return {
       account: saved.account,
-      member: latestOf('member', saved.member.uid, saved.member, changes),
+      // A new role closes every screen, so it waits until the server has granted it.
+      member: { ...latestOf('member', uid, saved.member, changes), role },
       company: latestOf('company', saved.company.id, saved.company, changes),
     };
   },
