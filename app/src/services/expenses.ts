@@ -7,20 +7,36 @@ import type {
   NewExpense,
 } from '@dutylane/domain/fleet/expense';
 import { moneyLabel } from '@dutylane/domain/fleet/money';
+import { groupBy } from '@dutylane/domain/lists/group-by';
+import { sumOf } from '@dutylane/domain/lists/sum-of';
 import { type Change, changesOf, type Origin } from './change';
 import { withQuery } from './http';
-import { listRead, type Read, recordRead } from './read';
+import { type Read, recordRead, withChanges } from './read';
 
 const changes = changesOf<Expense>('expense', '/expenses');
 
+function totalsOf(items: Expense[]): Pick<ExpensePage, 'totalCents' | 'centsByMonth'> {
+  const byMonth = groupBy(items, ({ date }) => Number(date.slice(5, 7)));
+  const centsByMonth = Array.from({ length: 12 }, (_, index) =>
+    sumOf(byMonth.get(index + 1) ?? [], (each) => each.amountCents),
+  );
+  return { centsByMonth, totalCents: sumOf(items, (each) => each.amountCents) };
+}
+
 export function expenses({ vehicleId, issueId, year }: ExpenseQuery): Read<ExpensePage> {
-  return listRead<Expense, ExpensePage>(withQuery('/expenses', { vehicleId, issueId, year }), {
-    subject: 'expense',
-    belongs: (each) =>
-      (!vehicleId || each.vehicleId === vehicleId) &&
-      (!issueId || each.issueId === issueId) &&
-      (!year || yearOf(each.date) === year),
-  });
+  const belongs = (each: Expense): boolean =>
+    (!vehicleId || each.vehicleId === vehicleId) &&
+    (!issueId || each.issueId === issueId) &&
+    (!year || yearOf(each.date) === year);
+  return {
+    path: withQuery('/expenses', { vehicleId, issueId, year }),
+    overlay(page, pending) {
+      if (!page) return page;
+      const items = withChanges(page.items, pending, { subject: 'expense', belongs });
+      // Part of a list cannot be summed here, so it keeps the server's totals.
+      return page.nextCursor ? { ...page, items } : { ...page, items, ...totalsOf(items) };
+    },
+  };
 }
 
 export function expense(id: string): Read<Expense> {
