@@ -1,7 +1,7 @@
 import type { Problem } from '@dutylane/domain/api/problem';
 import { useRoute } from '@react-navigation/native';
 import type { FormikValues } from 'formik';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAccountStores } from '../../context/account';
 import type { Retry } from '../../navigation/routes';
 import type { Change, Origin } from '../../services/change';
@@ -34,6 +34,17 @@ function changedFields<Fields extends object>(before: object, after: Fields): Pa
   return Object.fromEntries(changed) as Partial<Fields>;
 }
 
+function useHasUnmounted(): () => boolean {
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  return () => !isMounted.current;
+}
+
 /**
  * A form that saves through the outbox. Opened with `retryOf`, it is filled from that refused entry
  * and takes its place. An edit sends only what changed, so it never undoes someone else's other change.
@@ -47,6 +58,7 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
   const refused = useAccountStores().outbox.entries.find(retryOf);
   const submit = useSubmit();
   const newOrigin = useOrigin();
+  const hasFormClosed = useHasUnmounted();
 
   const [opened] = useState({ values: options.initialValues, version: edited?.version });
   // Once the person has been told of someone else's change, saving again goes on top of it.
@@ -80,6 +92,7 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
           values: edited ? changedFields(opened.values, values) : values,
         },
         replaces: retryOf,
+        hasFormClosed,
       },
       options.savedMessage,
     );

@@ -3,9 +3,9 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useAccountStores } from '../../context/account';
-import type { RecordChange } from '../../services/change';
 import { type Failure, isPassing } from '../../services/http';
 import type { Read } from '../../services/read';
+import { changesSince } from '../../stores/overlay';
 import type { Stamped } from '../../stores/saved-answers';
 
 export interface Reading<Data> {
@@ -32,14 +32,7 @@ export function useOverlaid<Data>(
   const entries = useStore(outbox.entries.store, (state) => state.entries);
   const { data, stamp = 0 } = saved;
 
-  const changes = useMemo((): RecordChange[] => {
-    const queued = entries.flatMap(({ record, refusal }) =>
-      record && !refusal
-        ? { ...record, value: record.value && { ...record.value, queued: true } }
-        : [],
-    );
-    return [...landed.filter((change) => change.stamp > stamp), ...queued];
-  }, [landed, entries, stamp]);
+  const changes = useMemo(() => changesSince(stamp, landed, entries), [landed, entries, stamp]);
   return read?.overlay && changes.length > 0 ? read.overlay(data, changes) : data;
 }
 
