@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type ReactElement, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from './src/components/frames/CrashGuard';
 import { Snackbar } from './src/components/frames/Snackbar';
 import { RuntimeContext } from './src/context/runtime';
 import type { Device } from './src/device/device';
@@ -20,7 +21,9 @@ export function App({ device, serverUrl }: { device: Device; serverUrl: string }
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={runtime}>
-          <Root />
+          <CrashGuard>
+            <Root />
+          </CrashGuard>
           <Snackbar />
         </RuntimeContext>
       </SafeAreaProvider>
