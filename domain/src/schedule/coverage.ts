@@ -3,6 +3,7 @@ import { type CalendarDate, type ClockTime, type DateRange, datesIn } from '../c
 import { overlaps, type Span, spanOfRecord } from '../calendar/span';
 import { localDate, localTime } from '../calendar/zone';
 import { groupBy } from '../lists/group-by';
+import { keptIn } from '../lists/kept-in';
 import { sumOf } from '../lists/sum-of';
 import type { Slot } from './slots';
 import { type ShiftTimes, timesOf } from './timing';
@@ -48,7 +49,11 @@ export function crewOf(shift: { driverUid: string; start: string; end: string })
 }
 
 function countDrivers(crews: Crew[]): number {
-  return new Set(crews.flatMap((crew) => crew.driverUids)).size;
+  const uids = new Set<string>();
+  for (const crew of crews) {
+    for (const uid of crew.driverUids) uids.add(uid);
+  }
+  return uids.size;
 }
 
 export function driversByDate(
@@ -81,11 +86,19 @@ function stretchesBelowMinimum({ when, rule }: Slot, crews: Crew[]): Span[] {
   return stretches;
 }
 
-export function coverageOf(slot: Slot, allCrews: Crew[], timezone: string): SlotCoverage {
-  const crews = allCrews.filter((crew) => overlaps(crew, slot.when));
-  const covered = countDrivers(crews);
+/** The crews that work during a span, and how many distinct drivers they have. */
+interface Turnout {
+  crews: Crew[];
+  covered: number;
+}
+
+function turnoutDuring(span: Span, allCrews: Crew[]): Turnout {
+  const crews = allCrews.filter((crew) => overlaps(crew, span));
+  return { crews, covered: countDrivers(crews) };
+}
+
+function coverageWith({ crews, covered }: Turnout, slot: Slot, timezone: string): SlotCoverage {
   return {
-    ...timesOf(slot.when),
     ruleId: slot.rule.id,
     ruleName: slot.rule.name,
     covered,
@@ -97,7 +110,21 @@ export function coverageOf(slot: Slot, allCrews: Crew[], timezone: string): Slot
       startTime: localTime(start, timezone),
       endTime: localTime(end, timezone),
     })),
+    ...timesOf(slot.when),
   };
+}
+
+export function coverageOf(slot: Slot, crews: Crew[], timezone: string): SlotCoverage {
+  return coverageWith(turnoutDuring(slot.when, crews), slot, timezone);
+}
+
+/** Like `coverageOf` for each slot, but slots that share a timing have their drivers counted once. */
+export function coverageOfAll(slots: Slot[], crews: Crew[], timezone: string): SlotCoverage[] {
+  const turnouts = new Map<Span, Turnout>();
+  return slots.map((slot) => {
+    const turnout = keptIn(turnouts, slot.when, () => turnoutDuring(slot.when, crews));
+    return coverageWith(turnout, slot, timezone);
+  });
 }
 
 export type Health = 'short' | 'gap' | 'healthy';

@@ -1,6 +1,7 @@
 import { type CalendarDate, DAY_MS } from '../calendar/dates';
 import { type Span, spanOfRecord } from '../calendar/span';
 import type { Vehicle } from '../fleet/vehicle';
+import { keptIn } from '../lists/kept-in';
 import type { Member } from '../team/member';
 import type { Absence } from '../time-off/absence';
 import type { Shift } from './shift';
@@ -28,6 +29,11 @@ type DriverFacts = Pick<
 type VehicleFacts = Pick<Vehicle, 'id' | 'unitNumber' | 'status'>;
 type ShiftFacts = Pick<Shift, 'id' | 'driverUid' | 'vehicleId' | 'ruleId' | 'start' | 'end'>;
 
+/** Shifts of one rule, or of none, at the same times. */
+interface ShiftGroup extends Pick<Shift, 'ruleId' | 'start' | 'end'> {
+  driverUids: string[];
+}
+
 export interface RosterDriver extends DriverFacts {
   absences: Absence[];
   /** Earliest first. */
@@ -49,6 +55,8 @@ export interface RosterFacts {
   vehicles: VehicleFacts[];
   /** Scheduled shifts only. */
   shifts: ShiftFacts[];
+  /** More scheduled shifts, in brief. They take seats, and cannot be asked about or left out. */
+  otherShifts?: ShiftGroup[];
   absences: Absence[];
 }
 
@@ -83,6 +91,15 @@ function removeFrom(duties: Duty[] | undefined, duty: Duty): void {
   duties?.splice(duties.indexOf(duty), 1);
 }
 
+/** How many duties each driver has in a slot. */
+type Seats = Map<string, number>;
+
+function countSeat(seats: Seats | undefined, driverUid: string, change: 1 | -1): void {
+  const duties = (seats?.get(driverUid) ?? 0) + change;
+  if (duties > 0) seats?.set(driverUid, duties);
+  else seats?.delete(driverUid);
+}
+
 /** Who works when, in which seat and with which vehicle: everything the rulebook looks at. */
 export class Roster {
   readonly timezone: string;
@@ -92,8 +109,9 @@ export class Roster {
   readonly vehicles = new Map<string, RosterVehicle>();
   private readonly dutyByShiftId = new Map<string, Duty>();
   private readonly slotsByRule = new Map<string, Map<CalendarDate, Slot>>();
-  /** For each slot, how many duties each driver has in it. */
-  private readonly seats = new Map<Slot, Map<string, number>>();
+  private readonly seats = new Map<Slot, Seats>();
+  /** Most shifts share their times with many others, and timezone arithmetic is slow. */
+  private readonly timings = new Map<string, Timing>();
 
   constructor(facts: RosterFacts) {
     this.timezone = facts.timezone;
@@ -116,6 +134,7 @@ export class Roster {
     for (const absence of facts.absences)
       this.drivers.get(absence.driverUid)?.absences.push(absence);
     this.addShifts(facts.shifts);
+    for (const group of facts.otherShifts ?? []) this.seatGroup(group);
   }
 
   driver(uid: string): RosterDriver {
@@ -141,7 +160,7 @@ export class Roster {
   }
 
   /** The one slot whose maximum the duty counts against. */
-  seatOf(duty: Duty): Slot | undefined {
+  seatOf(duty: Pick<Duty, 'ruleId' | 'when'>): Slot | undefined {
     const ownSlot = duty.ruleId ? this.slotOf(duty.ruleId, duty.when.date) : undefined;
     return ownSlot ?? closestSlot(duty.when, this.slots);
   }
@@ -181,19 +200,29 @@ export class Roster {
     return answer;
   }
 
-  private addShifts(shifts: ShiftFacts[]): void {
-    // Most shifts share their times with many others, and timezone arithmetic is slow.
-    const timings = new Map<string, Timing>();
+  addShifts(shifts: ShiftFacts[]): void {
     for (const shift of shifts) {
-      const times = shift.start + shift.end;
-      const when = timings.get(times) ?? timingOfSpan(spanOfRecord(shift), this.timezone);
-      timings.set(times, when);
-
       const { driverUid, vehicleId, ruleId } = shift;
-      const duty = { driverUid, vehicleId, ruleId, when };
+      const duty = { driverUid, vehicleId, ruleId, when: this.timingOf(shift) };
       this.dutyByShiftId.set(shift.id, duty);
       this.add(duty);
     }
+  }
+
+  private seatGroup(group: ShiftGroup): void {
+    const seats = this.seatsFor({ ruleId: group.ruleId, when: this.timingOf(group) });
+    for (const driverUid of group.driverUids) countSeat(seats, driverUid, 1);
+  }
+
+  private timingOf(record: Pick<Shift, 'start' | 'end'>): Timing {
+    return keptIn(this.timings, record.start + record.end, () =>
+      timingOfSpan(spanOfRecord(record), this.timezone),
+    );
+  }
+
+  private seatsFor(duty: Pick<Duty, 'ruleId' | 'when'>): Seats | undefined {
+    const slot = this.seatOf(duty);
+    return slot && this.seats.get(slot);
   }
 
   private count(duty: Duty, change: 1 | -1): void {
@@ -201,13 +230,7 @@ export class Roster {
     for (const { monday, minutes } of duty.when.weeks) {
       minutesByWeek?.set(monday, (minutesByWeek.get(monday) ?? 0) + change * minutes);
     }
-
-    const slot = this.seatOf(duty);
-    const seated = slot && this.seats.get(slot);
-    if (!seated) return;
-    const dutiesInSlot = (seated.get(duty.driverUid) ?? 0) + change;
-    if (dutiesInSlot > 0) seated.set(duty.driverUid, dutiesInSlot);
-    else seated.delete(duty.driverUid);
+    countSeat(this.seatsFor(duty), duty.driverUid, change);
   }
 }
 

@@ -1,5 +1,6 @@
 import { type CalendarDate, type DateRange, datesIn, weekdayOf } from '../calendar/dates';
 import { minutesApart, overlaps, sharedMinutes, type Span } from '../calendar/span';
+import { keptIn } from '../lists/kept-in';
 import type { Rule } from './rule';
 import { type Timing, timingOf } from './timing';
 
@@ -27,17 +28,20 @@ export interface SlotCalendar {
   holidays: CalendarDate[];
 }
 
+/** Rules with the same hours share one timing, because timezone arithmetic is slow. */
+function slotsOn(date: CalendarDate, { timezone, rules, holidays }: SlotCalendar): Slot[] {
+  const timings = new Map<string, Timing>();
+  const timingFor = ({ startTime, endTime }: Rule): Timing =>
+    keptIn(timings, startTime + endTime, () => timingOf({ date, startTime, endTime }, timezone));
+  return rules
+    .filter((rule) => runsOn(rule, date, holidays))
+    .map((rule) => ({ rule, when: timingFor(rule) }));
+}
+
 /** Earliest first. */
-export function slotsIn(range: DateRange, { timezone, rules, holidays }: SlotCalendar): Slot[] {
+export function slotsIn(range: DateRange, calendar: SlotCalendar): Slot[] {
   return datesIn(range)
-    .flatMap((date) =>
-      rules
-        .filter((rule) => runsOn(rule, date, holidays))
-        .map((rule) => {
-          const { startTime, endTime } = rule;
-          return { rule, when: timingOf({ date, startTime, endTime }, timezone) };
-        }),
-    )
+    .flatMap((date) => slotsOn(date, calendar))
     .sort((a, b) => a.when.start - b.when.start);
 }
 

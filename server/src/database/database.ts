@@ -39,8 +39,8 @@ export function openDatabase(
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: maxSilenceMs,
     stream: () => socketThatEndsAfter(maxSilenceMs),
-    // Dates are read as text, so their format cannot be left to the database's own setting.
-    options: '-c DateStyle=ISO',
+    // Dates are read as text, so their format cannot be left to the database's own settings.
+    options: '-c DateStyle=ISO -c TimeZone=UTC',
   });
   // A lost connection fails its own query and the pool replaces it. It also emits an error, which
   // would end the process if nothing listened.

@@ -56,8 +56,8 @@ export class OpeningsService {
 
   async list(caller: Caller, range: DateRange): Promise<Page<Opening>> {
     const view = this.data.view(caller);
-    const roster = await loadRoster(view, range, { driverUids: [caller.member.uid] });
     const offered = await loadFutureShifts(view, startsIn(range), eq(shifts.offered, true));
+    const roster = await loadRoster(view, range, { driverUids: [caller.member.uid] });
     return wholeList(openingsFor(caller.member.uid, { range, offered, now: view.now }, roster));
   }
 

@@ -55,7 +55,7 @@ export class SparesService {
     );
     const roster = await loadRoster(view, dates, {
       driverUids: [],
-      vehicleIds: usable.map(({ id }) => id),
+      vehicleIds: [vehicleId, ...usable.map(({ id }) => id)],
     });
     return {
       shifts: stranded,
@@ -80,7 +80,7 @@ export class SparesService {
 
       const roster = await loadRoster(write, datesUpTo(write, chosen), {
         driverUids: [],
-        vehicleIds: [spareId],
+        vehicleIds: [vehicleId, spareId],
       });
       refuseIfAny(
         chosen.flatMap((shift) => {

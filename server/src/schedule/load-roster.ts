@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   addDays,
   type DateRange,
@@ -8,18 +9,20 @@ import {
 } from '@dutylane/domain/calendar/dates';
 import { Roster, type RosterFacts } from '@dutylane/domain/schedule/roster';
 import type { Rule } from '@dutylane/domain/schedule/rule';
-import { and, or } from 'drizzle-orm';
+import { and, or, type SQL, sql } from 'drizzle-orm';
+import { inBatches } from '../database/rows';
 import { inCompany, isAnyOf, type Scope } from '../database/scope';
 import { shifts } from '../database/tables/schedule';
 import { members } from '../database/tables/team';
 import { vehicles } from '../database/tables/vehicles';
 import { loadAbsences } from '../time-off/request-queries';
-import { isScheduled, startsIn } from './shift-queries';
+import { driversOfGroup, isScheduled, startsIn } from './shift-queries';
 import { loadSlots } from './slot-queries';
 
 /** A night shift and the longest rest together reach two dates away. */
 const REACH_DAYS = 2;
 
+/** Only the shifts of these drivers and vehicles can be looked up or edited in the roster. */
 interface RosterOptions {
   /** The drivers who will be checked. Everyone, if left out. */
   driverUids?: string[];
@@ -54,24 +57,61 @@ async function loadVehicles(scope: Scope, ids: string[]): Promise<RosterFacts['v
     .where(inCompany(scope, vehicles, isAnyOf(id, ids)));
 }
 
-/** Everyone's shifts near the range, and the checked drivers' for every week that it can touch. */
-function loadDuties(
-  scope: Scope,
-  range: DateRange,
-  uids: string[] | undefined,
-): Promise<RosterFacts['shifts']> {
+/** The dates near the range, and all whose shifts count towards a week that it can touch. */
+function weeksAround(range: DateRange): DateRange {
   const near = widen(range, REACH_DAYS);
   const sundayBefore = addDays(mondayOf(range.from), -1);
-  const weeks = rangeOver(sundayBefore, [near.from, near.to, weekOf(addDays(range.to, 1)).to]);
-  const isNeeded = uids
-    ? or(startsIn(near), and(startsIn(weeks), isAnyOf(shifts.driverUid, uids)))
-    : startsIn(weeks);
+  return rangeOver(sundayBefore, [near.from, near.to, weekOf(addDays(range.to, 1)).to]);
+}
 
+function loadDuties(scope: Scope, condition: SQL | undefined): Promise<RosterFacts['shifts']> {
   const { id, driverUid, vehicleId, ruleId, start, end } = shifts;
   return scope.db
     .select({ id, driverUid, vehicleId, ruleId, start, end })
     .from(shifts)
-    .where(inCompany(scope, shifts, isScheduled, isNeeded));
+    .where(inCompany(scope, shifts, isScheduled, condition));
+}
+
+function loadGroups(scope: Scope, ...conditions: SQL[]): Promise<RosterFacts['otherShifts']> {
+  const { ruleId, start, end } = shifts;
+  return scope.db
+    .select({ ruleId, start, end, driverUids: driversOfGroup })
+    .from(shifts)
+    .where(inCompany(scope, shifts, isScheduled, ...conditions))
+    .groupBy(ruleId, start, end);
+}
+
+/** The shifts of the checked drivers and vehicles in full. Everyone else's only take seats. */
+async function loadShiftFacts(
+  scope: Scope,
+  range: DateRange,
+  driverUids: string[] | undefined,
+  vehicleIds: string[],
+): Promise<Pick<RosterFacts, 'shifts' | 'otherShifts'>> {
+  const isInWeeks = startsIn(weeksAround(range));
+  if (!driverUids) return { shifts: await loadDuties(scope, isInWeeks) };
+
+  const isNear = startsIn(widen(range, REACH_DAYS));
+  const isChecked = or(
+    and(isAnyOf(shifts.driverUid, driverUids), isInWeeks),
+    and(isAnyOf(shifts.vehicleId, vehicleIds), isNear),
+  );
+  return {
+    shifts: await loadDuties(scope, isChecked),
+    // A plain `not` would lose the shifts whose vehicle is null.
+    otherShifts: await loadGroups(scope, isNear, sql`${isChecked} is not true`),
+  };
+}
+
+/** Eight weeks of a large company's shifts would hold up other requests if they went in at once. */
+async function rosterOf(facts: RosterFacts): Promise<Roster> {
+  const [firstBatch = [], ...laterBatches] = inBatches(facts.shifts);
+  const roster = new Roster({ ...facts, shifts: firstBatch });
+  for (const batch of laterBatches) {
+    await letOthersRun();
+    roster.addShifts(batch);
+  }
+  return roster;
 }
 
 /** All that the rulebook needs to judge shifts that start in the range. */
@@ -83,17 +123,16 @@ export async function loadRoster(
   const { driverUids, vehicleIds = [], editedRule } = options;
   const near = widen(range, REACH_DAYS);
   const drivers = await loadDrivers(scope, driverUids);
-  const allVehicleIds = [...vehicleIds, ...drivers.map((driver) => driver.usualVehicleId)];
-  return new Roster({
+  const usualVehicleIds = drivers.map((driver) => driver.usualVehicleId);
+  const allVehicleIds = [...vehicleIds, ...usualVehicleIds].filter((id) => id !== null);
+  return rosterOf({
     timezone: scope.company.timezone,
     minRestHours: scope.company.minRestHours,
     drivers,
-    vehicles: await loadVehicles(
-      scope,
-      allVehicleIds.filter((id) => id !== null),
-    ),
-    slots: await loadSlots(scope, near, editedRule),
-    shifts: await loadDuties(scope, range, driverUids),
+    vehicles: await loadVehicles(scope, allVehicleIds),
     absences: await loadAbsences(scope, near, driverUids),
+    // The large parts come last, so that a busy server doesn't hold them while other queries wait.
+    slots: await loadSlots(scope, near, editedRule),
+    ...(await loadShiftFacts(scope, range, driverUids, allVehicleIds)),
   });
 }

@@ -2,6 +2,7 @@ import { type Violation, violation } from '@dutylane/domain/api/problem';
 import { oneDay } from '@dutylane/domain/calendar/dates';
 import type { Duty, Roster } from '@dutylane/domain/schedule/roster';
 import { stillBlocking } from '@dutylane/domain/schedule/rulebook';
+import type { Shift } from '@dutylane/domain/schedule/shift';
 import { can } from '@dutylane/domain/team/permissions';
 import type { Scope, Write } from '../database/scope';
 import { notFound, refuseIfAny } from '../http/refusal';
@@ -11,9 +12,10 @@ import { loadRoster } from './load-roster';
 export async function loadRosterFor(
   scope: Scope,
   { driverUid, vehicleId, when }: Duty,
+  edited?: Shift,
 ): Promise<Roster> {
   const roster = await loadRoster(scope, oneDay(when.date), {
-    driverUids: [driverUid],
+    driverUids: edited ? [driverUid, edited.driverUid] : [driverUid],
     vehicleIds: [vehicleId],
   });
   if (!roster.drivers.has(driverUid)) throw notFound('member');

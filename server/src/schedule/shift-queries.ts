@@ -1,7 +1,7 @@
 import { addDays, type DateRange } from '@dutylane/domain/calendar/dates';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { can } from '@dutylane/domain/team/permissions';
-import { between, eq, gt, gte, type SQL } from 'drizzle-orm';
+import { between, eq, gt, gte, type SQL, sql } from 'drizzle-orm';
 import { found } from '../database/rows';
 import { inCompany, type Scope, type View } from '../database/scope';
 import { shifts } from '../database/tables/schedule';
@@ -10,6 +10,9 @@ import { conflict } from '../http/refusal';
 type Conditions = (SQL | undefined)[];
 
 export const isScheduled = eq(shifts.status, 'scheduled');
+
+/** For a query that groups shifts. */
+export const driversOfGroup = sql<string[]>`json_agg(${shifts.driverUid})`;
 
 export function startsIn({ from, to }: DateRange): SQL {
   return between(shifts.date, from, to);

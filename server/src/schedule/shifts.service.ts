@@ -109,7 +109,7 @@ export class ShiftsService {
       refuseIfStale(shift, edit.version);
       if (!changesTime && !changesDriver && duty.vehicleId === shift.vehicleId) return shift;
 
-      const broken = checkEdit(shift, duty, await loadRosterFor(write, duty));
+      const broken = checkEdit(shift, duty, await loadRosterFor(write, duty, shift));
       const overridden = settle(
         write,
         [...(changesTime ? checkNotPast(write, duty) : []), ...broken],

@@ -2,18 +2,24 @@ import { wholeList } from '@dutylane/domain/api/page';
 import { type DateRange, widen } from '@dutylane/domain/calendar/dates';
 import { spanOfRecord } from '@dutylane/domain/calendar/span';
 import {
-  coverageOf,
+  coverageOfAll,
   type CoveragePage,
   type Crew,
   driversByDate,
 } from '@dutylane/domain/schedule/coverage';
 import type { Rule } from '@dutylane/domain/schedule/rule';
 import { type Slot, slotsIn } from '@dutylane/domain/schedule/slots';
-import { between, eq, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { between, eq, getTableColumns, gte, isNull, or, type SQL, sql } from 'drizzle-orm';
 import { found } from '../database/rows';
 import { inCompany, type Scope } from '../database/scope';
 import { holidays, rules, shifts } from '../database/tables/schedule';
-import { isScheduled, startsIn } from './shift-queries';
+import { driversOfGroup, isScheduled, startsIn } from './shift-queries';
+
+/** A rule can name hundreds of drivers, and pg reads JSON far faster than an array. */
+const RULE_COLUMNS = {
+  ...getTableColumns(rules),
+  driverUids: sql<string[]>`to_json(${rules.driverUids})`,
+};
 
 export function lastsUntil(date: string): SQL | undefined {
   return or(isNull(rules.validTo), gte(rules.validTo, date));
@@ -21,7 +27,7 @@ export function lastsUntil(date: string): SQL | undefined {
 
 export function loadRules(scope: Scope, ...conditions: (SQL | undefined)[]): Promise<Rule[]> {
   return scope.db
-    .select()
+    .select(RULE_COLUMNS)
     .from(rules)
     .where(inCompany(scope, rules, ...conditions))
     .orderBy(rules.startTime, rules.endTime, rules.name, rules.id);
@@ -59,7 +65,7 @@ export async function loadCrews(scope: Scope, range: DateRange): Promise<Crew[]>
     .select({
       start: shifts.start,
       end: shifts.end,
-      driverUids: sql<string[]>`json_agg(${shifts.driverUid})`,
+      driverUids: driversOfGroup,
     })
     .from(shifts)
     .where(inCompany(scope, shifts, isScheduled, startsIn(widen(range, 1))))
@@ -72,7 +78,7 @@ export async function loadCoverage(scope: Scope, range: DateRange): Promise<Cove
   const slots = await loadSlots(scope, range);
   const crews = await loadCrews(scope, range);
   return {
-    ...wholeList(slots.map((slot) => coverageOf(slot, crews, timezone))),
+    ...wholeList(coverageOfAll(slots, crews, timezone)),
     driversByDate: driversByDate(range, crews, timezone),
   };
 }

@@ -3,6 +3,7 @@ import { serverForThisFile } from '../../support/file-server';
 import { newAdmin, newColleague } from '../../support/people';
 import {
   addGeneratedWeek,
+  addRule,
   addShift,
   addVehicle,
   refusalOf,
@@ -91,6 +92,15 @@ describe('an edit', () => {
     await cancel(admin, shift);
 
     expect(refusalOf(await edit(ana, shift, { endTime: '13:00' }))).toBe('409 shift_cancelled');
+  });
+
+  it('can pass the only seat of a slot to another driver', async () => {
+    await addRule(admin, { minDrivers: 1, maxDrivers: 1 });
+    const shift = await addShift(admin);
+
+    const answer = await edit(admin, shift, { driverUid: ana.uid });
+
+    expect(answer.status).toBe(200);
   });
 
   it('can give a driver the other half of a slot that they already work', async () => {
