@@ -11,7 +11,7 @@ import { FormScreen } from '../../components/frames/FormScreen';
 import { NoDataScreen } from '../../components/frames/NoDataScreen';
 import { Card } from '../../components/shared/Card';
 import { Notice } from '../../components/shared/Notice';
-import { useVehicles } from '../../hooks/fleet/useVehicles';
+import { useListed } from '../../hooks/shared/useListed';
 import { useQueuedForm } from '../../hooks/shared/useQueuedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import * as vehiclesApi from '../../services/vehicles';
@@ -44,8 +44,7 @@ function ReasonForm({ vehicle }: { vehicle: ListedVehicle }): ReactElement {
 }
 
 export function ReturnToServiceScreen({ route }: ScreenProps<'ReturnToService'>): ReactElement {
-  const { find, failure } = useVehicles();
-  const vehicle = find(route.params.vehicleId);
+  const { data: vehicle, failure } = useListed(vehiclesApi.vehicles, route.params.vehicleId);
   return vehicle ? (
     <ReasonForm vehicle={vehicle} />
   ) : (

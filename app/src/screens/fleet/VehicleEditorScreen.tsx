@@ -5,7 +5,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { NoDataScreen } from '../../components/frames/NoDataScreen';
 import { Card } from '../../components/shared/Card';
-import { useVehicles } from '../../hooks/fleet/useVehicles';
+import { useListed } from '../../hooks/shared/useListed';
 import { useQueuedForm } from '../../hooks/shared/useQueuedForm';
 import type { ScreenProps } from '../../navigation/routes';
 import * as vehiclesApi from '../../services/vehicles';
@@ -60,7 +60,7 @@ function VehicleForm({ vehicle }: { vehicle?: ListedVehicle }): ReactElement {
 
 export function VehicleEditorScreen({ route }: ScreenProps<'VehicleEditor'>): ReactElement {
   const { id } = route.params;
-  const { find, failure } = useVehicles();
-  if (id && !find(id)) return <NoDataScreen title="Edit vehicle" failure={failure} />;
-  return <VehicleForm vehicle={find(id)} />;
+  const { data: vehicle, failure } = useListed(vehiclesApi.vehicles, id);
+  if (id && !vehicle) return <NoDataScreen title="Edit vehicle" failure={failure} />;
+  return <VehicleForm vehicle={vehicle} />;
 }

@@ -17,11 +17,12 @@ import { Card } from '../../components/shared/Card';
 import { QUEUED } from '../../components/shared/StatusChip';
 import { useMembership } from '../../context/membership';
 import { useOpenIssues } from '../../hooks/fleet/useOpenIssues';
-import { useVehicles } from '../../hooks/fleet/useVehicles';
+import { useListed } from '../../hooks/shared/useListed';
 import { mapReading, useRead } from '../../hooks/shared/useRead';
 import { type ScreenProps, useStack } from '../../navigation/routes';
 import * as expensesApi from '../../services/expenses';
 import * as issuesApi from '../../services/issues';
+import * as vehiclesApi from '../../services/vehicles';
 import { VehicleActions } from './VehicleActions';
 
 function Costs({ vehicleId }: { vehicleId: string }): ReactElement {
@@ -59,10 +60,9 @@ function RepairHistory({ vehicleId }: { vehicleId: string }): ReactElement {
 export function VehicleScreen({ route, navigation }: ScreenProps<'Vehicle'>): ReactElement {
   const vehicleId = route.params.id;
   const isManager = can(useMembership().member, 'fleet.manage');
-  const vehicles = useVehicles();
+  const { data: vehicle, failure } = useListed(vehiclesApi.vehicles, vehicleId);
   const openIssues = useOpenIssues(vehicleId);
-  const vehicle = vehicles.find(vehicleId);
-  if (!vehicle) return <NoDataScreen title="Vehicle" failure={vehicles.failure} />;
+  if (!vehicle) return <NoDataScreen title="Vehicle" failure={failure} />;
 
   return (
     <DetailScreen

@@ -15,8 +15,8 @@ import { useMembership } from '../../context/membership';
 import { useRuntime } from '../../context/runtime';
 import { useRulePreview } from '../../hooks/schedule/useRulePreview';
 import { useChange } from '../../hooks/shared/useChange';
+import { useListed } from '../../hooks/shared/useListed';
 import { useQueuedForm } from '../../hooks/shared/useQueuedForm';
-import { useRead } from '../../hooks/shared/useRead';
 import { useNames } from '../../hooks/team/useNames';
 import type { ScreenProps } from '../../navigation/routes';
 import * as rulesApi from '../../services/rules';
@@ -119,8 +119,7 @@ function RuleForm({ rule }: { rule?: Rule }): ReactElement {
 
 export function RuleEditorScreen({ route }: ScreenProps<'RuleEditor'>): ReactElement {
   const { id } = route.params;
-  const { data, failure } = useRead(rulesApi.rules);
-  const rule = data?.items.find((each) => each.id === id);
+  const { data: rule, failure } = useListed(rulesApi.rules, id);
   if (id && !rule) return <NoDataScreen title="Edit rule" failure={failure} />;
   return <RuleForm rule={rule} />;
 }

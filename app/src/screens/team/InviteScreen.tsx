@@ -12,7 +12,7 @@ import { INVITE_LOOKS } from '../../components/team/looks';
 import { useMembership } from '../../context/membership';
 import { useRuntime } from '../../context/runtime';
 import { useChange } from '../../hooks/shared/useChange';
-import { useRead } from '../../hooks/shared/useRead';
+import { useListed } from '../../hooks/shared/useListed';
 import { useNames } from '../../hooks/team/useNames';
 import type { ScreenProps } from '../../navigation/routes';
 import * as teamApi from '../../services/team';
@@ -22,8 +22,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactElement {
   const { company, now } = useMembership();
   const { nameOf } = useNames();
   const makeChange = useChange();
-  const { data, failure } = useRead(teamApi.invites);
-  const invite = data?.items.find(({ id }) => id === route.params.id);
+  const { data: invite, failure } = useListed(teamApi.invites, route.params.id);
   if (!invite) return <NoDataScreen title="Invite" failure={failure} />;
 
   const status = inviteStatus(invite, now);

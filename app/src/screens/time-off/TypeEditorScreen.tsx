@@ -5,8 +5,8 @@ import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { NoDataScreen } from '../../components/frames/NoDataScreen';
 import { Card } from '../../components/shared/Card';
+import { useListed } from '../../hooks/shared/useListed';
 import { useQueuedForm } from '../../hooks/shared/useQueuedForm';
-import { useRead } from '../../hooks/shared/useRead';
 import type { ScreenProps } from '../../navigation/routes';
 import * as timeOffApi from '../../services/time-off';
 
@@ -44,8 +44,7 @@ function TypeForm({ type }: { type?: TimeOffType }): ReactElement {
 
 export function TypeEditorScreen({ route }: ScreenProps<'TypeEditor'>): ReactElement {
   const { id } = route.params;
-  const { data, failure } = useRead(timeOffApi.types);
-  const type = data?.items.find((each) => each.id === id);
+  const { data: type, failure } = useListed(timeOffApi.types, id);
   if (id && !type) return <NoDataScreen title="Edit type" failure={failure} />;
   return <TypeForm type={type} />;
 }
