@@ -25,6 +25,9 @@ export const expenses = pgTable(
   (table) => [
     index('expenses_by_date').on(table.companyId, table.date),
     index('expenses_by_vehicle').on(table.vehicleId, table.date),
+    index('expenses_corrected')
+      .on(table.companyId)
+      .where(sql`${table.version} > 1`),
     index('expenses_by_issue')
       .on(table.issueId)
       .where(sql`${table.issueId} is not null`),

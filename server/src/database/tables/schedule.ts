@@ -69,6 +69,9 @@ export const shifts = pgTable(
     index('shifts_by_vehicle')
       .on(table.vehicleId, table.date)
       .where(sql`${table.vehicleId} is not null`),
+    index('shifts_offered')
+      .on(table.companyId, table.date)
+      .where(sql`${table.offered}`),
     uniqueIndex('shifts_one_seat')
       .on(table.ruleId, table.date, table.driverUid)
       .where(sql`${table.status} = 'scheduled'`),
