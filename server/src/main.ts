@@ -3,6 +3,7 @@ import { RelayPushGateway } from './alerts/relay-push-gateway';
 import { systemClock } from './clock';
 import { createServer } from './create-server';
 import { openDatabase } from './database/database';
+import { listen } from './listen';
 import { migrateDatabase } from './migrate';
 import { runCommand } from './run-command';
 import { readSettings } from './settings';
@@ -16,6 +17,6 @@ await runCommand(async () => {
   const push = new RelayPushGateway(db, settings.pushRelayUrl);
   const server = await createServer({ settings, db, clock: systemClock, push, log });
   server.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
-  await server.listen(settings.port, settings.host);
-  log.info({ address: await server.getUrl() }, 'listening');
+  const address = await listen(server, settings);
+  log.info({ address }, 'listening');
 });
