@@ -5,7 +5,7 @@ import { type Absence, keepsFrom } from './absence';
 
 type ShiftTime = Pick<Shift, 'date' | 'start' | 'end'>;
 
-/** The shifts that approving the absence cancels, out of that member's scheduled shifts. */
+/** The shifts that approving the absence cancels, out of that member's shifts. */
 export function shiftsTakenBy<Item extends ShiftTime>(absence: Absence, shifts: Item[]): Item[] {
   return shifts.filter((shift) => keepsFrom(absence, { ...spanOfRecord(shift), date: shift.date }));
 }

@@ -26,13 +26,14 @@ export interface SlotOutlook {
   losesShift: boolean;
 }
 
-/** How approval would leave the slots on the absence's dates, and any other that loses a shift. */
+/** How approval leaves the slots on the absence's dates, and any other that loses a shift. */
 export function outlookWith(
   absence: Absence,
   taken: Shift[],
   schedule: { slots: Slot[]; crews: Crew[]; timezone: string },
 ): SlotOutlook[] {
-  const crews = crewsAfter(schedule.crews, absence, taken);
+  const stillScheduled = taken.filter((shift) => shift.status === 'scheduled');
+  const crews = crewsAfter(schedule.crews, absence, stillScheduled);
   return schedule.slots.flatMap((slot) => {
     const losesShift = taken.some((shift) => overlaps(spanOfRecord(shift), slot.when));
     if (!losesShift && !isWithin(slot.when.date, absence)) return [];

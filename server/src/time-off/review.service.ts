@@ -8,15 +8,33 @@ import { outlookWith } from '@dutylane/domain/time-off/impact';
 import type { TimeOffRequest } from '@dutylane/domain/time-off/request';
 import type { RequestReview, SlotImpact } from '@dutylane/domain/time-off/review';
 import { Injectable } from '@nestjs/common';
-import { ne } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 import { CompanyData } from '../database/company-data';
 import { inCompany, type Scope } from '../database/scope';
+import { shifts } from '../database/tables/schedule';
 import { requests } from '../database/tables/time-off';
 import type { Caller } from '../http/access';
 import { loadRoster } from '../schedule/load-roster';
+import { loadShifts, startsIn } from '../schedule/shift-queries';
 import { loadCrews, loadSlots } from '../schedule/slot-queries';
 import { loadLedger, loadShiftsAround } from './load-basis';
 import { isLive, loadRequest, loadType, touches } from './request-queries';
+
+/** The shifts that a pending request may take, or that an approved one may have taken. */
+async function loadShiftsAtStake(
+  scope: Scope,
+  { status, driverUid }: TimeOffRequest,
+  absence: Absence,
+): Promise<Shift[]> {
+  if (status === 'pending') return loadShiftsAround(scope, driverUid, absence);
+  if (status !== 'approved') return [];
+  return loadShifts(
+    scope,
+    eq(shifts.driverUid, driverUid),
+    eq(shifts.cancelReason, 'time_off'),
+    startsIn(widen(absence, 1)),
+  );
+}
 
 async function loadImpact(scope: Scope, absence: Absence, taken: Shift[]): Promise<SlotImpact[]> {
   const { now } = scope;
@@ -72,13 +90,11 @@ export class ReviewService {
     const view = this.data.view(caller);
     const request = await loadRequest(view, id);
     const absence = absenceOf(request, view.company.timezone);
-    const shifts =
-      request.status === 'pending' ? await loadShiftsAround(view, request.driverUid, absence) : [];
-    const taken = shiftsTakenBy(absence, shifts);
+    const taken = shiftsTakenBy(absence, await loadShiftsAtStake(view, request, absence));
     return {
       balances: await loadBalances(view, request, absence),
       coverage: await loadImpact(view, absence, taken),
-      shiftsToCancel: taken.length,
+      shiftsToCancel: request.status === 'pending' ? taken.length : 0,
       othersAway: await loadOthersAway(view, absence),
     };
   }

@@ -71,6 +71,25 @@ it('marks a day that nobody has been scheduled for yet', async () => {
   expect(review.coverage).toMatchObject([{ unplanned: true }]);
 });
 
+it('does not mark a day as unplanned once approval has taken its only shift', async () => {
+  await addRule(admin, { minDrivers: 1 });
+  await addShift(ana);
+
+  const review = await reviewOf(await addApprovedTimeOff(admin, { driverUid: ana.uid }));
+
+  expect(review.coverage).toMatchObject([{ short: true, unplanned: false }]);
+});
+
+it('shows the coverage as it stands once part of a day is approved', async () => {
+  await addRule(admin, { minDrivers: 2 });
+  await addShift(ana);
+  const partOfDay = { driverUid: ana.uid, partialStart: '09:00', partialHours: 2 };
+
+  const review = await reviewOf(await addApprovedTimeOff(admin, partOfDay));
+
+  expect(review.coverage).toMatchObject(await coverageOn(admin));
+});
+
 it('names who else is off or has asked for those days', async () => {
   const ben = await addMember(admin);
   await addApprovedTimeOff(admin, { driverUid: ben.uid, startDate: '2027-06-07' });
