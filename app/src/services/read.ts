@@ -36,13 +36,18 @@ export function withChanges<Item extends object>(
   );
   if (latest.size === 0) return items;
 
-  const ifItBelongs = (item: Item | null | undefined): Item[] =>
-    item && belongs(item) ? [item] : [];
-  const listed = new Set(items.map(keyOf));
-  const added = [...latest].flatMap(([id, item]) => (listed.has(id) ? [] : ifItBelongs(item)));
-  const kept = items.flatMap((item) =>
-    latest.has(keyOf(item)) ? ifItBelongs(latest.get(keyOf(item))) : [item],
-  );
+  const belongsNow = (changed: Item | null): changed is Item =>
+    changed !== null && belongs(changed);
+  const unlisted = new Map(latest);
+  const kept: Item[] = [];
+  for (const item of items) {
+    const key = keyOf(item);
+    const changed = latest.get(key);
+    if (changed === undefined) kept.push(item);
+    else if (belongsNow(changed)) kept.push(changed);
+    unlisted.delete(key);
+  }
+  const added = [...unlisted.values()].filter(belongsNow);
   return [...added.reverse(), ...kept];
 }
 

@@ -1,10 +1,14 @@
 import type { Device } from '../device/device';
-import { localProblem, type Reply, type Send, withQuery } from './http';
+import { type Failure, localProblem, type Reply, type Send, withQuery } from './http';
 
 export type SignInDevice = Pick<Device, 'signInBrowser' | 'randomId' | 'sha256Base64'>;
 
 function toBase64Url(base64: string): string {
   return base64.replaceAll('+', '-').replaceAll('/', '_').replaceAll('=', '');
+}
+
+function failure(code: string, message: string): Failure {
+  return { ok: false, status: null, problem: localProblem(code, message) };
 }
 
 /** Runs the server's sign-in page under PKCE, for a token. Null if the person closed the page. */
@@ -24,16 +28,20 @@ export async function signInThroughBrowser(
     code_challenge: toBase64Url(await device.sha256Base64(codeVerifier)),
     state,
   });
-  const redirect = await device.signInBrowser.open(pageUrl);
+  let redirect: string | null;
+  try {
+    redirect = await device.signInBrowser.open(pageUrl);
+  } catch {
+    return failure(
+      'no_browser',
+      'The sign-in page did not open. Check that this phone has a browser.',
+    );
+  }
   if (!redirect) return null;
 
   const handedBack = new URL(redirect).searchParams;
   if (handedBack.get('state') !== state) {
-    return {
-      ok: false,
-      status: null,
-      problem: localProblem('wrong_state', 'That sign-in was not started here.'),
-    };
+    return failure('wrong_state', 'That sign-in was not started here.');
   }
   return send({
     method: 'POST',

@@ -28,7 +28,7 @@ export class Cache {
   readonly saved: SavedAnswers;
   private readonly watchers = new Set<string[]>();
   private readonly underway = new Map<string, Promise<void>>();
-  private essentialPaths: string[] = [];
+  private essentialPaths = [identity.path];
   private closed = false;
 
   constructor(
@@ -36,7 +36,7 @@ export class Cache {
     private readonly send: Send,
   ) {
     this.saved = new SavedAnswers(shelf, {
-      isEssential: (path) => [identity.path, LANDED_PATH, ...this.essentialPaths].includes(path),
+      isEssential: (path) => path === LANDED_PATH || this.essentialPaths.includes(path),
       isOnScreen: (path) => this.watchedPaths().includes(path),
     });
   }
@@ -60,12 +60,18 @@ export class Cache {
 
   /** Names what must be saved before anyone opens it. */
   keepSaved(paths: string[]): void {
-    this.essentialPaths = paths;
+    this.essentialPaths = [identity.path, ...paths];
     void this.refresh(paths);
   }
 
   async refresh(paths: string[]): Promise<void> {
     await Promise.all(paths.map((path) => this.underway.get(path) ?? this.fetch(path)));
+  }
+
+  /** Gives whether it worked. */
+  async refreshIdentity(): Promise<boolean> {
+    await this.refresh([identity.path]);
+    return !this.store.getState().failures[identity.path];
   }
 
   /** Asks anew for what is on screen. An answer already on its way could predate the reason for asking. */

@@ -1,7 +1,7 @@
-import type { Identity } from '@dutylane/domain/accounts/account';
 import type { Problem } from '@dutylane/domain/api/problem';
 import type { Photos } from '../device/device';
 import { type Failure, isPassing, localProblem, type Reply, type Send } from '../services/http';
+import type { Cache } from './cache';
 import type { OutboxEntries } from './outbox-entries';
 import type { Entry } from './outbox-entry';
 
@@ -14,7 +14,7 @@ export interface CourierParts {
   entries: OutboxEntries;
   send: Send;
   photos: Pick<Photos, 'formPart'>;
-  identity: () => Identity | undefined;
+  cache: Pick<Cache, 'identity' | 'refreshIdentity'>;
   onSaved: (entry: Entry, answer: object) => Promise<void>;
   onRefused: (entry: Entry, problem: Problem) => Promise<void>;
   /** Nothing more can be sent for now. */
@@ -34,6 +34,8 @@ export class Courier {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private nextWaitMs = FIRST_WAIT_MS;
   private stopped = false;
+  /** Whether entries may be left from an earlier round, or from before a restart. */
+  private hasBacklog = true;
   private readonly serverErrors = new Map<string, number>();
 
   constructor(private readonly parts: CourierParts) {}
@@ -55,6 +57,7 @@ export class Courier {
   }
 
   private async sendAll(): Promise<void> {
+    if (!this.nextReady() || !(await this.isSureOfCompany())) return;
     const passed = new Set<string>();
     for (let entry = this.nextReady(passed); entry; entry = this.nextReady(passed)) {
       // If storage fails, the entry is still there, and replaying it is safe.
@@ -64,9 +67,13 @@ export class Courier {
     }
   }
 
+  /** While entries waited, their author may have moved to another company on another phone. */
+  private async isSureOfCompany(): Promise<boolean> {
+    const { cache } = this.parts;
+    return this.hasBacklog || !cache.identity ? await cache.refreshIdentity() : true;
+  }
+
   private async attempt(entry: Entry): Promise<NextStep> {
-    // Until the identity is fetched, there is no telling which company the entry would go to.
-    if (!this.parts.identity()) return 'rest';
     const reply = await this.sendOne(entry);
     if (this.stopped) return 'rest';
 
@@ -105,8 +112,8 @@ export class Courier {
     idempotencyKey,
     companyId,
   }: Entry): Promise<Reply<object>> {
-    const { send, photos } = this.parts;
-    if (companyId !== this.parts.identity()?.company?.id) {
+    const { send, photos, cache } = this.parts;
+    if (companyId !== cache.identity?.company?.id) {
       return refusedHere(
         'other_company',
         'This was entered for a company that you have since left.',
@@ -131,7 +138,8 @@ export class Courier {
   private rest(): void {
     this.round = undefined;
     this.parts.onRest();
-    if (!this.nextReady()) return;
+    this.hasBacklog = this.nextReady() !== undefined;
+    if (!this.hasBacklog) return;
     this.timer = setTimeout(() => void this.deliver(), this.nextWaitMs);
     this.nextWaitMs = Math.min(this.nextWaitMs * 2, LONGEST_WAIT_MS);
   }

@@ -74,7 +74,7 @@ export class Outbox {
       entries: this.entries,
       send: parts.send,
       photos: parts.device.photos,
-      identity: () => parts.cache.identity,
+      cache: parts.cache,
       onSaved: (entry, answer) => this.turns.take(() => this.onSaved(entry, answer)),
       onRefused: (entry, problem) => this.turns.take(() => this.onRefused(entry, problem)),
       onRest: () => this.onRest(),

@@ -99,8 +99,7 @@ export class Session {
     await Promise.all([
       this.signOuts.finish(),
       account?.cache.refreshAll(),
-      // The identity comes first, in case the account has moved to another company meanwhile.
-      account?.cache.refresh([identity.path]).then(() => account.outbox.resume()),
+      account?.outbox.resume(),
     ]);
   }
 
