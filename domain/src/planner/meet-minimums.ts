@@ -15,6 +15,8 @@ const USUAL_OFFERS = 2000;
 const OFFERS_PER_CANDIDATE = { least: 2, most: 15 };
 const MAX_ROUNDS = 12;
 const MAX_FRUITLESS_ROUNDS = 4;
+/** A large week's rounds are so long that fewer of them show that nothing more is to be had. */
+const MAX_FRUITLESS_OFFERS = MAX_FRUITLESS_ROUNDS * USUAL_OFFERS;
 const SEED = 1;
 
 function offersInARound(draft: Draft, slots: Slot[]): number {
@@ -26,11 +28,13 @@ function offersInARound(draft: Draft, slots: Slot[]): number {
 function* searchWeek(draft: Draft, monday: CalendarDate, slots: Slot[]): Work {
   const swaps = new WeekOfSwaps(draft, monday, slots, seededRandom(SEED));
   const seatsFilled = (): number => sumOf(slots, (slot) => draft.staffed(slot));
+  const offers = offersInARound(draft, slots);
+  const patience = Math.min(MAX_FRUITLESS_ROUNDS, MAX_FRUITLESS_OFFERS / offers);
 
   let fruitlessRounds = 0;
-  for (let round = 0; round < MAX_ROUNDS && fruitlessRounds < MAX_FRUITLESS_ROUNDS; round++) {
+  for (let round = 0; round < MAX_ROUNDS && fruitlessRounds < patience; round++) {
     const before = seatsFilled();
-    yield* swaps.shuffle(offersInARound(draft, slots));
+    yield* swaps.shuffle(offers);
     yield* fillByChains(draft, slots, minimumOf);
     fruitlessRounds = seatsFilled() > before ? 0 : fruitlessRounds + 1;
   }
