@@ -1,6 +1,7 @@
 import type { Expense } from '../fleet/expense';
 import { unitLabel, type Vehicle } from '../fleet/vehicle';
 import { groupBy } from '../lists/group-by';
+import type { Work } from '../planner/work';
 import { looseKey, quoted } from './cells';
 import type { ExpenseValues } from './expense-file';
 import type { ImportOptions } from './import';
@@ -43,14 +44,15 @@ function candidateOf(values: ExpenseValues, vehicle: Vehicle, options: ImportOpt
 }
 
 /** A stored expense accounts for one row only, so two equal purchases on one day both count. */
-function withoutStored(candidates: Candidate[], { fleet, expenses }: Books): Candidate[] {
+function* withoutStored(candidates: Candidate[], { fleet, expenses }: Books): Work<Candidate[]> {
   const fresh = new Set(candidates);
   const unclaimed = new Set(expenses);
 
-  function pairOff(rows: Candidate[], stored: Purchase[], keyOf: (of: Purchase) => unknown): void {
+  function* pairOff(rows: Candidate[], stored: Purchase[], keyOf: (of: Purchase) => unknown): Work {
     if (stored.length === 0) return;
     const storedByKey = groupBy(stored, keyOf);
     for (const row of rows) {
+      yield;
       const twin = storedByKey.get(keyOf(row))?.pop();
       if (!twin) continue;
       fresh.delete(row);
@@ -63,14 +65,14 @@ function withoutStored(candidates: Candidate[], { fleet, expenses }: Books): Can
   const contentOf = ({ date, vehicleId, amountCents, category, vendor }: Purchase): string =>
     [date, units.get(vehicleId), amountCents, category, looseKey(vendor)].join('|');
 
-  pairOff(candidates, expenses, (purchase) => purchase.importKey);
+  yield* pairOff(candidates, expenses, (purchase) => purchase.importKey);
   // A transaction number that was never imported is a new purchase, unless someone typed it in.
-  pairOff(
+  yield* pairOff(
     [...fresh].filter((row) => row.hasReference),
     [...unclaimed].filter((expense) => expense.importKey === null),
     contentOf,
   );
-  pairOff(
+  yield* pairOff(
     [...fresh].filter((row) => !row.hasReference),
     [...unclaimed],
     contentOf,
@@ -89,11 +91,11 @@ function unknownUnit(typed: string, units: Units): string {
   return `No vehicle has the unit number ${quoted(typed)}. ${advice}`;
 }
 
-export function planExpenses(
+export function* planExpenses(
   rows: ReadRow<ExpenseValues>[],
   books: Books,
   options: ImportOptions,
-): ExpensePlan {
+): Work<ExpensePlan> {
   const units = new Units(books.fleet);
   const chosenVehicle = books.fleet.find((vehicle) => vehicle.id === options.vehicleId);
 
@@ -110,8 +112,9 @@ export function planExpenses(
     } else {
       candidates.push(candidateOf(values, vehicle, options));
     }
+    yield;
   }
 
-  const toAdd = withoutStored(candidates, books);
+  const toAdd = yield* withoutStored(candidates, books);
   return { toAdd, toUpdate: [], unchanged: candidates.length - toAdd.length, objections };
 }

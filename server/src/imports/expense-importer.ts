@@ -7,6 +7,7 @@ import { inBatches } from '../database/rows';
 import { inCompany, type Scope, type Write } from '../database/scope';
 import { expenses } from '../database/tables/expenses';
 import { loadVehicle, loadVehicles } from '../fleet/vehicle-queries';
+import { inSlices } from '../generation/in-slices';
 import type { Importer } from './importer';
 
 const ROWS_PER_INSERT = 5_000;
@@ -48,7 +49,7 @@ export const expenseImporter: Importer<ExpenseValues, Purchase, never> = {
       fleet: await loadVehicles(scope),
       expenses: await loadPossibleTwins(scope, rows),
     };
-    return planExpenses(rows, books, options);
+    return inSlices(planExpenses(rows, books, options));
   },
 
   async save(write, { toAdd }) {
