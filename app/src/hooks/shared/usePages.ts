@@ -45,7 +45,9 @@ export function usePages<List extends Page<unknown>>(read: Read<List>): PagedRea
     data: useOverlaid(read, { data: joined, stamp: first?.stamp }),
     failure: failures[read.path],
     loadMore: () => {
-      if (nextCursor) setWanted({ path: read.path, count: pages.length + 1 });
+      // A list at its end asks again after every render, so asking twice must change nothing.
+      const isPageAwaited = pages.length < paths.length;
+      if (nextCursor && !isPageAwaited) setWanted({ path: read.path, count: pages.length + 1 });
     },
   };
 }
