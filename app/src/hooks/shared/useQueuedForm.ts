@@ -55,7 +55,8 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
   const { edited, schema, toInput = (values) => values } = options;
   const route = useRoute();
   const { retryOf, ...params } = (route.params ?? {}) as Retry;
-  const refused = useAccountStores().outbox.entries.find(retryOf);
+  const { outbox, cache } = useAccountStores();
+  const refused = outbox.entries.find(retryOf);
   const submit = useSubmit();
   const newOrigin = useOrigin();
   const hasFormClosed = useHasUnmounted();
@@ -63,6 +64,14 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
   const [opened] = useState({ values: options.initialValues, version: edited?.version });
   // Once the person has been told of someone else's change, saving again goes on top of it.
   const [knowsOfConflict, setKnowsOfConflict] = useState(false);
+
+  async function noteConflict(problem: Problem): Promise<Problem> {
+    if (problem.code === 'changed_meanwhile') {
+      await cache.refreshWatched();
+      setKnowsOfConflict(true);
+    }
+    return problem;
+  }
 
   async function save(
     input: Input,
@@ -80,7 +89,7 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
       edit: { ...changedFields(openingInput, input), version },
     };
     const objection = await options.beforeSave?.(context);
-    if (objection) return objection;
+    if (objection) return objection === 'held' ? objection : noteConflict(objection);
 
     const outcome = await submit(
       {
@@ -97,9 +106,7 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
       options.savedMessage,
     );
 
-    if (outcome.status !== 'refused') return null;
-    if (outcome.problem.code === 'changed_meanwhile') setKnowsOfConflict(true);
-    return outcome.problem;
+    return outcome.status === 'refused' ? noteConflict(outcome.problem) : null;
   }
 
   return useForm({
