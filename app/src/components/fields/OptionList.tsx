@@ -94,6 +94,7 @@ export function OptionList({
           contentContainerStyle={styles.list}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
         />
       </Screen>
     </Modal>

@@ -27,7 +27,8 @@ export function NoData({ failure, compact }: Props): ReactElement {
   if (refreshing || (online && !failure)) {
     return (
       <ActivityIndicator
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         size={compact ? 'small' : 'large'}
         color={colors.primary}
         style={!compact && styles.spinner}

@@ -23,7 +23,11 @@ export function Screen({ title, headerEnd, footer, onBack, children }: Props): R
   const insets = useSafeAreaInsets();
   return (
     // Android draws edge to edge and no longer resizes the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.page}
+    >
       <StatusBar style="dark" />
       <View style={[styles.header, { paddingTop: insets.top + space.tight }]}>
         <IconButton

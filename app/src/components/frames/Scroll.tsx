@@ -13,7 +13,11 @@ export function Scroll({
 }): ReactElement {
   const pull = usePullToRefresh();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={<RefreshControl {...pull} />}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={<RefreshControl {...pull} />}
+    >
       {head}
       <View style={styles.content}>{children}</View>
     </ScrollView>

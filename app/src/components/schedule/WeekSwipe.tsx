@@ -18,8 +18,8 @@ export function WeekSwipe({
     .runOnJS(true)
     .activeOffsetX([-20, 20])
     .failOffsetY([-15, 15])
-    .onEnd(({ translationX }) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) onTurn(translationX < 0 ? 1 : -1);
+    .onEnd(({ translationX }, finished) => {
+      if (finished && Math.abs(translationX) >= SWIPE_DISTANCE) onTurn(translationX < 0 ? 1 : -1);
     });
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

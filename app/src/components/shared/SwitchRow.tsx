@@ -20,7 +20,7 @@ export function SwitchRow({ label, hint, value, onChange }: Props): ReactElement
         {!!hint && <Text variant="detail">{hint}</Text>}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         hitSlop={12}
         trackColor={{ true: colors.primary, false: colors.secondary }}
         thumbColor={colors.card}
