@@ -1,9 +1,11 @@
 /** Runs every `.test.tsx` under both phone presets. The `.test.ts` files run under Vitest. */
+import { availableParallelism } from 'node:os';
+import { env } from 'node:process';
 
 // No test company is in this timezone, so code that leans on the phone's own zone fails.
-process.env.TZ = 'America/Sao_Paulo';
+env.TZ = 'America/Sao_Paulo';
 // Expo's own fetch needs native code. This leaves Node's in place.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 function projectFor(platform) {
   const babel = {
@@ -24,5 +26,7 @@ function projectFor(platform) {
 
 export default {
   projects: [projectFor('ios'), projectFor('android')],
+  // The acceptance tests often wait on their server, so Jest need not keep a core free.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 180_000,
 };
