@@ -188,6 +188,17 @@ describe('leaving', () => {
     expect(await canSignIn(server, ana.login)).toBe(false);
   });
 
+  it('for good also works before joining any company', async () => {
+    const sam = await newAccount(server);
+    await openAppAs(sam);
+
+    await tap('Delete account');
+    await type('Password', sam.login.password);
+    await tap('Delete my account');
+
+    await see('Your account is deleted.');
+  });
+
   it('as the last admin leads to deleting the company, by its typed name', async () => {
     await openAppAs(admin);
     await goTo('Profile', 'Delete account');

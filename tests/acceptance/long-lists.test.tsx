@@ -1,6 +1,12 @@
 import { importFile, lines } from '../api/imports/files';
 import { newAdmin, newColleague } from '../support/people';
-import { addGeneratedWeek, addRule, itemsOf } from '../support/records';
+import {
+  addApprovedTimeOff,
+  addGeneratedWeek,
+  addRequest,
+  addRule,
+  itemsOf,
+} from '../support/records';
 import { goTo, openAppAs, scrollToEnd, see, seeAll, serverForThisFile, tap, type } from './support';
 
 const server = serverForThisFile();
@@ -67,4 +73,18 @@ it('loads the next page of a list when it is scrolled to its end', async () => {
   await scrollToEnd();
 
   await see('Jan 20, 2027');
+});
+
+it('reaches the time-off history below a pending queue of more than one page', async () => {
+  await addApprovedTimeOff(admin, { driverUid: ana.uid, startDate: '2027-05-03' });
+  for (const { uid } of (await itemsOf(admin, '/members')).slice(0, 51)) {
+    await addRequest(admin, { driverUid: uid, startDate: '2027-08-02' });
+  }
+  await openAppAs(admin);
+  await tap('Time Off');
+  await see('Pending');
+
+  await scrollToEnd();
+
+  await see('Ana Ruiz', 'Approved');
 });

@@ -112,6 +112,18 @@ describe('a request', () => {
     await see('Ben Okafor', 'Approved');
   });
 
+  it('shows the first decision when two admins decide it', async () => {
+    const { id } = await addRequest(ana);
+    await openAppAs(admin);
+    await goTo('Time Off', 'Ana Ruiz');
+    await see('Approve');
+    await admin.post(`/timeoff/${id}/deny`, { reason: 'Peak week' });
+
+    await tap('Approve');
+
+    await see('Denied');
+  });
+
   it('is cancelled by its driver while it is pending', async () => {
     await addRequest(ana);
     await openAppAs(ana);
