@@ -6,6 +6,7 @@ import { Injectable } from '@nestjs/common';
 import { CompanyData } from '../database/company-data';
 import type { Write } from '../database/scope';
 import type { Caller } from '../http/access';
+import { tellDrivers } from '../schedule/shift-alerts';
 import { lastsUntil, loadRule, loadRules } from '../schedule/slot-queries';
 import { inSlices } from './in-slices';
 import { loadPlanning } from './load-planning';
@@ -22,7 +23,7 @@ async function generate(write: Write, rules: Rule[]): Promise<GenerationSummary>
   const laterSlots = upcoming.filter((slot) => !isAskedFor(slot));
   const plan = await inSlices(planShifts({ roster, slots, laterSlots, exclusions }));
 
-  await saveDuties(write, plan.duties);
+  tellDrivers(write, await saveDuties(write, plan.duties), 'Added to your schedule');
   await markGenerated(write, rules, lastDateOf);
   return { created: plan.duties.length, shortSlots: plan.shortSlots };
 }

@@ -7,7 +7,6 @@ import { type Param, sql } from 'drizzle-orm';
 import { inBatches } from '../database/rows';
 import type { LockedScope } from '../database/scope';
 import { rules, shifts } from '../database/tables/schedule';
-import { tellDrivers } from '../schedule/shift-alerts';
 import { columnsOf } from '../schedule/shift-changes';
 
 type ShiftRow = ReturnType<typeof columnsOf> & { id: string };
@@ -26,15 +25,14 @@ async function insertGenerated(scope: LockedScope, rows: ShiftRow[]): Promise<vo
       ${each('start')}::timestamptz[], ${each('end')}::timestamptz[])`);
 }
 
-/** Saves the duties as shifts, and gives each of their drivers one alert. */
-export async function saveDuties(scope: LockedScope, duties: Duty[]): Promise<void> {
+export async function saveDuties(scope: LockedScope, duties: Duty[]): Promise<ShiftRow[]> {
   const saved: ShiftRow[] = [];
   for (const batch of inBatches(duties)) {
     const rows = batch.map((duty) => ({ id: randomUUID(), ...columnsOf(duty) }));
     await insertGenerated(scope, rows);
     saved.push(...rows);
   }
-  tellDrivers(scope, saved, 'Added to your schedule');
+  return saved;
 }
 
 /** The version stays, so an admin who has the rule's editor open can still save it. */

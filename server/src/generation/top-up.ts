@@ -45,6 +45,7 @@ export async function topUpSchedule(scope: LockedScope): Promise<void> {
   const horizon = horizonOf(scope.today);
   const duties = plan.duties.filter((duty) => duty.when.date <= horizon);
   const shortSlots = plan.shortSlots.filter((slot) => slot.date <= horizon);
+  // Drivers get no alert: it would wake them each night about a shift eight weeks away.
   await saveDuties(scope, duties);
   await markGenerated(scope, due, () => horizon);
   await tellAdmins(scope, shortSlots);
