@@ -65,11 +65,13 @@ export function sickTimeFrom(
   };
 }
 
+const wentHomeAt = field.time('Time they went home').nullable();
+
 export const sickCallSchema = yup.object({
-  wentHomeAt: field.time('Time they went home').nullable(),
+  wentHomeAt,
   standInUid: field.id('Stand-in').nullable(),
 });
 export type SickCall = yup.InferType<typeof sickCallSchema>;
 
-export const sickRequestSchema = yup.object({ id: field.id('Id') });
+export const sickRequestSchema = yup.object({ id: field.id('Id'), wentHomeAt });
 export type SickRequest = yup.InferType<typeof sickRequestSchema>;

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import * as field from '../api/fields';
+import type { CalendarDate } from '../calendar/dates';
 import { overlaps, spanOfRecord } from '../calendar/span';
 import { unitLabel, type Vehicle } from '../fleet/vehicle';
 import { groupBy } from '../lists/group-by';
@@ -54,6 +55,17 @@ export function sparesFor(
         compareNames(a.vehicle.unitNumber, b.vehicle.unitNumber),
     )
     .slice(0, MAX_SPARES_OFFERED);
+}
+
+/** The same options, for only the shifts that start before a date. */
+export function optionsBefore(date: CalendarDate, options: SpareOptions): SpareOptions {
+  const shifts = options.shifts.filter((shift) => shift.date < date);
+  const ids = new Set(shifts.map((shift) => shift.id));
+  const spares = options.spares
+    .map((spare) => ({ ...spare, shiftIds: spare.shiftIds.filter((id) => ids.has(id)) }))
+    .filter((spare) => spare.shiftIds.length > 0)
+    .sort((a, b) => b.shiftIds.length - a.shiftIds.length);
+  return { shifts, spares };
 }
 
 export const swapSchema = yup.object({

@@ -15,7 +15,7 @@ import { loadVehicles } from '../fleet/vehicle-queries';
 import type { Caller } from '../http/access';
 import { loadUnfinishedShifts } from '../schedule/shift-queries';
 import { loadCoverage } from '../schedule/slot-queries';
-import { loadRequests, touches } from '../time-off/request-queries';
+import { loadRequests } from '../time-off/request-queries';
 
 async function slotItems(scope: Scope, range: DateRange): Promise<AttentionItem[]> {
   // Last night's slot may still be running.
@@ -53,8 +53,13 @@ async function vehicleItems(scope: Scope, { to }: DateRange): Promise<AttentionI
   });
 }
 
+/** A request whose dates have passed still needs its decision, or its shifts count as worked. */
 async function requestItems(scope: Scope, range: DateRange): Promise<AttentionItem[]> {
-  const pending = await loadRequests(scope, eq(requests.status, 'pending'), touches(range));
+  const pending = await loadRequests(
+    scope,
+    eq(requests.status, 'pending'),
+    lte(requests.startDate, range.to),
+  );
   return pending.map((request) => ({ kind: 'request', date: request.startDate, request }));
 }
 

@@ -70,7 +70,12 @@ export async function planSickTime(
   );
   const requests = basis.requests.filter((request) => request !== pending);
   const time = sickTimeFrom(start, shift, { shifts: basis.shifts, requests }, timezone);
-  refuseIfAny(checkClashes(time, requests, timezone));
+  refuseIfAny(
+    checkClashes(time, requests, timezone).map((clash) => ({
+      ...clash,
+      message: `${clash.message} Decide or cancel that first, under Time Off.`,
+    })),
+  );
 
   const slot = (await loadSlots(scope, oneDay(shift.date))).find(
     ({ rule }) => rule.id === shift.ruleId,

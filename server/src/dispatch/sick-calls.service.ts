@@ -84,15 +84,23 @@ export class SickCallsService {
   }
 
   /** A driver's "I'm sick". It waits for an admin, like any other request. */
-  request(caller: Caller, shiftId: string, { id }: SickRequest): Promise<TimeOffRequest> {
+  request(
+    caller: Caller,
+    shiftId: string,
+    { id, wentHomeAt }: SickRequest,
+  ): Promise<TimeOffRequest> {
     return this.data.write(caller, async (write) => {
       const shift = await loadScheduledShift(write, shiftId);
       if (shift.driverUid !== write.member.uid)
         throw notAllowed('You can call in sick only for your own shift.');
 
-      const { driver, type, time } = await planSickTime(write, shift);
+      const { driver, type, time } = await planSickTime(write, shift, wentHomeAt);
       const request = await fileRequest(write, driver, { ...time, id, typeId: type.id });
-      await tellAdminsOfRequest(write, request, { member: driver.displayName, type: type.name });
+      await tellAdminsOfRequest(write, request, {
+        title: 'A driver cannot work their shift',
+        member: driver.displayName,
+        type: type.name,
+      });
       return request;
     });
   }

@@ -44,14 +44,14 @@ export async function fileRequest(
 export async function tellAdminsOfRequest(
   write: Write,
   request: TimeOffRequest,
-  names: { member: string; type: string },
+  words: { title: string; member: string; type: string },
 ): Promise<void> {
   const admins = await membersWith(write, 'timeOff.manage');
   write.alert({
     to: admins.filter((uid) => uid !== write.member.uid),
-    title: 'New time-off request',
-    body: `${names.member}, ${requestedTimeLabel(request)}.`,
-    privateDetail: `${names.type}, ${request.hours} h.`,
+    title: words.title,
+    body: `${words.member}, ${requestedTimeLabel(request)}.`,
+    privateDetail: `${words.type}, ${request.hours} h.`,
     target: { type: 'timeoff', id: request.id },
   });
 }

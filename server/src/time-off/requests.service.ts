@@ -63,7 +63,11 @@ export class RequestsService {
         throw invalidField('driver_inactive', 'driverUid', `${member.displayName} is deactivated.`);
 
       const request = await fileRequest(write, member, input);
-      await tellAdminsOfRequest(write, request, { member: member.displayName, type: type.name });
+      await tellAdminsOfRequest(write, request, {
+        title: 'New time-off request',
+        member: member.displayName,
+        type: type.name,
+      });
       return request;
     });
   }
