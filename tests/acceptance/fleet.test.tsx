@@ -70,7 +70,7 @@ describe('a vehicle', () => {
 
     await goTo('Fleet', 'Unit 12');
 
-    await see('Nothing has been reported.');
+    await see('No open issues.');
     await see(/Tap Add expense/);
     await see('Resolved issues will show here.');
   });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 import { useMembership } from '../context/membership';
 import { useIncomingAlerts } from '../hooks/alerts/useIncomingAlerts';
@@ -19,6 +19,9 @@ import { TabBar } from './TabBar';
 export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactElement {
   const { member, today } = useMembership();
   const { tab, date = today } = route.params;
+  // A phone can stay open for days, and each new day opens on itself.
+  useEffect(() => navigation.setParams({ date: undefined }), [navigation, today]);
+
   const hasPushToken = usePushToken();
   useEssentials();
   useIncomingAlerts();

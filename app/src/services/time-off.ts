@@ -113,7 +113,12 @@ export function fileRequest(
   return { ...change, urgent: expected.isSick };
 }
 
-export function callInSick(shift: Shift, sickTypeId: string, origin: Origin): Change {
+export function callInSick(
+  shift: Shift,
+  sickTypeId: string,
+  origin: Origin,
+  wentHomeAt?: string,
+): Change {
   const wholeDay = {
     startDate: shift.date,
     endDate: shift.date,
@@ -124,7 +129,10 @@ export function callInSick(shift: Shift, sickTypeId: string, origin: Origin): Ch
     { ...wholeDay, typeId: sickTypeId, hours: HOURS_PER_DAY, chargedDates: [shift.date] },
     origin,
   );
-  const change = requestChanges.add(`Sick call: ${shiftLabel(shift)}`, pending, { id: origin.id });
+  const change = requestChanges.add(`Sick call: ${shiftLabel(shift)}`, pending, {
+    wentHomeAt,
+    id: origin.id,
+  });
   return { ...change, path: `/shifts/${shift.id}/sick-request`, urgent: true };
 }
 

@@ -10,7 +10,7 @@ export function AttentionBar({ onPress }: { onPress: () => void }): ReactElement
   const items = useRead(dispatchApi.attention).data?.items ?? [];
   if (items.length === 0) return null;
   const counts = [...groupBy(items, (item) => item.kind)].map(([kind, { length }]) =>
-    countOf(length, kind),
+    countOf(length, kind === 'slot' ? 'short shift' : kind),
   );
   return <Notice tone="bad" text={`Needs attention: ${counts.join(', ')}`} onPress={onPress} />;
 }

@@ -1,9 +1,11 @@
 import type { Candidate, Candidates } from '@dutylane/domain/dispatch/cover';
+import { ROLE_NAMES } from '@dutylane/domain/team/permissions';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDial } from '../../hooks/shared/useDial';
-import type { Reading } from '../../hooks/shared/useRead';
+import { type Reading, useSaved } from '../../hooks/shared/useRead';
 import { useSearch } from '../../hooks/shared/useSearch';
+import * as teamApi from '../../services/team';
 import { colors, layout, space, tones } from '../../theme';
 import { RecordList, section } from '../frames/RecordList';
 import { Card } from '../shared/Card';
@@ -29,6 +31,7 @@ interface Props {
 /** Who can stand in, best first, and under them who cannot and why. */
 export function CandidateList({ reading, header, chosenUid, onChoose }: Props): ReactElement {
   const dial = useDial();
+  const managers = useSaved(teamApi.members).data?.items.filter(({ role }) => role !== 'driver');
   const people: Person[] = reading.data
     ? [...reading.data.available, ...reading.data.unavailable]
     : [];
@@ -56,7 +59,14 @@ export function CandidateList({ reading, header, chosenUid, onChoose }: Props): 
       );
     }
     const isChosen = uid === chosenUid;
-    const detail = `${hoursThatWeek} of ${maxHoursPerWeek} h that week${onRule ? ' · On this rule' : ''}`;
+    const role = managers?.find((manager) => manager.uid === uid)?.role;
+    const detail = [
+      `${hoursThatWeek} of ${maxHoursPerWeek} h that week`,
+      onRule && 'On this rule',
+      role && ROLE_NAMES[role],
+    ]
+      .filter(Boolean)
+      .join(' · ');
     return (
       <View style={[styles.candidate, isChosen && styles.chosen]}>
         <OptionRow

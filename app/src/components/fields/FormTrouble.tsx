@@ -17,6 +17,6 @@ export function FormTrouble(): ReactElement | null {
     return <Notice tone="bad" text="Not saved yet. Check the fields marked in red." />;
   }
   return violations.length > 0 ? (
-    <Notice tone="warning" text="Read the warnings above. Your override is recorded." />
+    <Notice tone="warning" text="Not saved yet. Read the warnings. An override is recorded." />
   ) : null;
 }

@@ -12,7 +12,9 @@ import { TextButton } from '../shared/TextButton';
 
 const BRIEF_MS = 2_500;
 const LASTING_MS = 8_000;
-const OFF_SCREEN = -160;
+const OFF_SCREEN = -220;
+/** Leaves the back button and the bell free. */
+const BELOW_HEADER = 68;
 
 /** The message that slides in at the top. Good news leaves soon, and lets taps through meanwhile. */
 export function Snackbar(): ReactElement | null {
@@ -33,7 +35,7 @@ export function Snackbar(): ReactElement | null {
 
   if (!message) return null;
   const { text, tone, action } = message;
-  const place = { top: insets.top + space.tight, transform: [{ translateY: offset }] };
+  const place = { top: insets.top + BELOW_HEADER, transform: [{ translateY: offset }] };
 
   function act(): void {
     messages.clear();

@@ -1,34 +1,44 @@
 import { countOf } from '@dutylane/domain/text/count-of';
-import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../context/runtime';
+import { useSaved } from '../../hooks/shared/useRead';
 import { useUnsent } from '../../hooks/shared/useUnsent';
 import { useStack } from '../../navigation/routes';
+import { alerts } from '../../services/alerts';
+import { isPassing } from '../../services/http';
 import { space } from '../../theme';
 import { Notice } from '../shared/Notice';
 
-/** Says on every screen when the app is offline, and on the tabs what has not reached the server. */
-export function SyncNotices(): ReactElement | null {
-  const navigation = useStack();
+/** Alerts are asked for twice a minute behind every screen, so their failure tells of a server in trouble. */
+function useStaleDataNotice(): string | undefined {
   const online = useOnline();
-  const isTab = useRoute().name === 'Home';
-  const unsent = useUnsent().filter(() => isTab);
-  const refused = unsent.filter((entry) => entry.refusal);
-  const urgent = unsent.find((entry) => entry.urgent);
-  if (online && refused.length === 0 && !urgent) return null;
+  const { failure } = useSaved(alerts);
+  if (!online) return 'Offline – showing saved data';
+  return failure?.status && isPassing(failure)
+    ? 'The server has a problem – showing saved data'
+    : undefined;
+}
+
+/** Says when the data may be out of date. The tabs also say what has not reached the server. */
+export function SyncNotices({ withUnsent }: { withUnsent?: boolean }): ReactElement | null {
+  const navigation = useStack();
+  const staleData = useStaleDataNotice();
+  const unsent = useUnsent();
+  const refused = withUnsent ? unsent.filter((entry) => entry.refusal) : [];
+  const urgent = withUnsent ? unsent.filter((entry) => entry.urgent) : [];
+  if (!staleData && refused.length === 0 && urgent.length === 0) return null;
 
   const openList = (): void => navigation.navigate('NotSent');
+  const urgentLabels = urgent.map((entry) => entry.label).join('; ');
   return (
     <View style={styles.notices}>
-      {!online && (
-        <Notice tone="warning" icon="cloud-offline" text="Offline – showing saved data" />
-      )}
-      {urgent && (
+      {!!staleData && <Notice tone="warning" icon="cloud-offline" text={staleData} />}
+      {urgent.length > 0 && (
         <Notice
           tone="bad"
           icon="call"
-          text={`Nobody has been told yet, so phone it in. ${urgent.label}`}
+          text={`Nobody has been told yet, so phone it in. ${urgentLabels}`}
           onPress={openList}
         />
       )}

@@ -32,7 +32,7 @@ export function TabScreen({
         </View>
         <Bell color={colors.text} />
       </View>
-      <SyncNotices />
+      <SyncNotices withUnsent />
       {children}
     </View>
   );

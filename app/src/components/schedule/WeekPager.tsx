@@ -40,7 +40,7 @@ export function WeekPager({ date, today, onChange }: Props): ReactElement {
           {rangeLabel(week)}
         </Text>
         {!isWithin(today, week) && (
-          <TextButton label="Today" color={colors.pale} onPress={() => onChange(today)} />
+          <TextButton label="Go to today" color={colors.pale} onPress={() => onChange(today)} />
         )}
       </View>
       <IconButton

@@ -18,7 +18,9 @@ export const HEALTH_LOOKS: Record<Health, Status> = {
 };
 
 export function coverageStatus(slot: SlotCoverage): Status {
-  return { ...HEALTH_LOOKS[healthOf(slot)], label: `${slot.covered}/${slot.minDrivers} drivers` };
+  const health = healthOf(slot);
+  const drivers = `${slot.covered}/${slot.minDrivers} drivers`;
+  return { ...HEALTH_LOOKS[health], label: health === 'gap' ? `${drivers} · gap` : drivers };
 }
 
 /** "Needs 1 driver", or "Below minimum 18:00–05:30" */

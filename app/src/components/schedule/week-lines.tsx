@@ -18,12 +18,12 @@ import { relativeDayLabel } from './day-labels';
 import { coverageStatus, shiftStatuses } from './statuses';
 
 export function DayLine({ day, today }: { day: Day; today: CalendarDate }): ReactElement {
-  const { date, worst, drivers, holiday } = day;
+  const { date, worst, drivers, remark } = day;
   return (
     <View accessible role="heading" style={styles.day}>
       <View style={layout.shrink}>
         <Text variant="strong">{relativeDayLabel(date, today)}</Text>
-        {!!holiday && <Text variant="detail">{holiday}</Text>}
+        {!!remark && <Text variant="detail">{remark}</Text>}
       </View>
       {worst && <StatusChip {...coverageStatus(worst)} />}
       {!worst && drivers !== undefined && (
@@ -78,11 +78,7 @@ export function ShiftLine({
       </TimeAndWords>
       <View style={styles.end}>
         <StatusChips statuses={shiftStatuses(shift)} />
-        {!!unit && !vehicleWarning && (
-          <Text variant="detail" numberOfLines={1}>
-            {unit}
-          </Text>
-        )}
+        {!!unit && !vehicleWarning && <Text variant="detail">{unit}</Text>}
         {!!unit && !!vehicleWarning && (
           <View aria-label={vehicleWarning} style={styles.flag}>
             <StatusChip label={unit} tone="bad" icon="warning" />

@@ -25,7 +25,7 @@ export function RecordLine({ icon, tone, title, detail, end }: RecordLineProps):
           {title}
         </Text>
         {!!detail && (
-          <Text variant="detail" numberOfLines={3}>
+          <Text variant="detail" numberOfLines={4}>
             {detail}
           </Text>
         )}

@@ -14,6 +14,9 @@ function describe({ moved, cancelled, kept }: RuleChangePreview): string {
   const lines = [
     moved > 0 && `${countOf(moved, 'future shift')} will move to the new times.`,
     cancelled > 0 && `${countOf(cancelled, 'future shift')} will be cancelled.`,
+    cancelled > 0 &&
+      moved > 0 &&
+      'Those no longer fit the rule, or their driver’s hours, rest or time off.',
     moved + cancelled > 0 ? 'Their drivers will be told.' : 'No future shift will change.',
     kept > 0 && `${countOf(kept, 'shift')} set by hand will stay.`,
   ];

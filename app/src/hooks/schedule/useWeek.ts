@@ -4,6 +4,7 @@ import { useMembership } from '../../context/membership';
 import * as dispatchApi from '../../services/dispatch';
 import * as rulesApi from '../../services/rules';
 import * as scheduleApi from '../../services/schedule';
+import * as timeOffApi from '../../services/time-off';
 import { type Reading, useRead, useSaved } from '../shared/useRead';
 import { useNames } from '../team/useNames';
 import { type WeekRow, weekRows } from './week-rows';
@@ -26,13 +27,23 @@ export function useWeek(date: CalendarDate, showsEveryone: boolean): Reading<Wee
   const openings = useRead(!showsEveryone && week.to >= today ? dispatchApi.openings(week) : null)
     .data?.items;
   const holidays = useSaved(rulesApi.holidays).data?.items;
+  const ownRequests = useSaved(showsEveryone ? null : timeOffApi.basis(member.uid)).data?.requests;
   const { people } = useNames();
 
   const rows = useMemo(
     () =>
       shifts &&
-      weekRows({ week, shifts, coverage, openings, holidays, people, showsNeeds: showsEveryone }),
-    [week, shifts, coverage, openings, holidays, people, showsEveryone],
+      weekRows({
+        week,
+        shifts,
+        coverage,
+        openings,
+        holidays,
+        ownRequests,
+        people,
+        showsNeeds: showsEveryone,
+      }),
+    [week, shifts, coverage, openings, holidays, ownRequests, people, showsEveryone],
   );
   return { data: rows, failure };
 }

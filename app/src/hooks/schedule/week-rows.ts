@@ -1,4 +1,9 @@
-import { type CalendarDate, type DateRange, datesIn } from '@dutylane/domain/calendar/dates';
+import {
+  type CalendarDate,
+  type DateRange,
+  datesIn,
+  isWithin,
+} from '@dutylane/domain/calendar/dates';
 import type { Opening } from '@dutylane/domain/dispatch/openings';
 import { groupBy } from '@dutylane/domain/lists/group-by';
 import {
@@ -10,6 +15,7 @@ import {
 import type { Holiday } from '@dutylane/domain/schedule/holiday';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import type { MemberName } from '@dutylane/domain/team/member';
+import { datesOf, type TimeOffRequest } from '@dutylane/domain/time-off/request';
 import type { Shown } from '../../services/read';
 
 export interface Day {
@@ -17,7 +23,8 @@ export interface Day {
   worst: SlotCoverage | undefined;
   /** Undefined while the week's coverage is not saved. */
   drivers: number | undefined;
-  holiday: string | undefined;
+  /** A holiday's name, or that the member has time off. */
+  remark: string | undefined;
 }
 
 /** One line of a day's card. The week is a flat list of these, so only those in view are drawn. */
@@ -36,6 +43,7 @@ export interface WeekFacts {
   showsNeeds: boolean;
   openings?: Opening[];
   holidays?: Holiday[];
+  ownRequests?: TimeOffRequest[];
   /** In order of name. */
   people: MemberName[];
 }
@@ -61,8 +69,18 @@ function isWorthShowing(shift: Shown<Shift>): boolean {
   return shift.status === 'scheduled' || shift.cancelReason === 'time_off' || shift.queued === true;
 }
 
+function remarkOn(date: CalendarDate, { holidays, ownRequests }: WeekFacts): string | undefined {
+  const isOff = ownRequests?.some(
+    (request) => request.status === 'approved' && isWithin(date, datesOf(request)),
+  );
+  return (
+    holidays?.find((holiday) => holiday.date === date)?.name ??
+    (isOff ? 'Your time off' : undefined)
+  );
+}
+
 export function weekRows(facts: WeekFacts): WeekRow[] {
-  const { week, shifts, coverage, showsNeeds, openings = [], holidays = [], people } = facts;
+  const { week, shifts, coverage, showsNeeds, openings = [], people } = facts;
   const shiftsByDate = groupBy(shifts.filter(isWorthShowing), (shift) => shift.date);
   const inOrder = shiftOrder(people);
 
@@ -72,7 +90,7 @@ export function weekRows(facts: WeekFacts): WeekRow[] {
       date,
       worst: worstSlot(slots),
       drivers: coverage && (coverage.driversByDate[date] ?? 0),
-      holiday: holidays.find((holiday) => holiday.date === date)?.name,
+      remark: remarkOn(date, facts),
     };
     const rows: WeekRow[] = [
       { kind: 'day', key: date, day },

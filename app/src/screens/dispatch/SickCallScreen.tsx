@@ -21,8 +21,16 @@ import type { ScreenProps } from '../../navigation/routes';
 import * as dispatchApi from '../../services/dispatch';
 import * as scheduleApi from '../../services/schedule';
 
-function effectOf({ hours, shiftsToCancel, shift }: SickCallOptions): string {
-  const effect = `Records ${hours} h of sick time and cancels ${countOf(shiftsToCancel, 'shift')}.`;
+const NOBODY = { data: { available: [], unavailable: [] }, failure: undefined };
+
+function effectOf(
+  { hours, shiftsToCancel, shift }: SickCallOptions,
+  wentHomeAt: string | null,
+): string {
+  const onShifts = wentHomeAt
+    ? `ends their work at ${wentHomeAt}`
+    : `cancels ${countOf(shiftsToCancel, 'shift')}`;
+  const effect = `Records ${hours} h of sick time and ${onShifts}.`;
   return shift ? `${effect} A stand-in works ${clockLabel(shift)}.` : effect;
 }
 
@@ -83,12 +91,14 @@ export function SickCallScreen({ route, navigation }: ScreenProps<'SickCall'>): 
     });
   }
 
+  const refusal = reading.failure?.status === 422 ? reading.failure.problem : undefined;
   const header = (
     <RecordCard icon="medkit" tone="bad" title={nameOf(shift.driverUid)} detail={shiftLabel(shift)}>
       {hasStarted(shift, now) && (
         <WentHomeField shift={shift} value={wentHomeAt} onChange={setWentHomeAt} />
       )}
-      {reading.data && <Notice text={effectOf(reading.data)} />}
+      {reading.data && <Notice text={effectOf(reading.data, wentHomeAt)} />}
+      {refusal && <Notice tone="bad" text={refusal.message} />}
     </RecordCard>
   );
   const footer = (
@@ -105,7 +115,7 @@ export function SickCallScreen({ route, navigation }: ScreenProps<'SickCall'>): 
   return (
     <Screen title="Sick call" footer={footer}>
       <CandidateList
-        reading={reading}
+        reading={refusal ? NOBODY : reading}
         header={header}
         chosenUid={standInUid}
         onChoose={setStandInUid}

@@ -4,6 +4,7 @@ import {
   MAX_DESCRIPTION_LENGTH,
   repairClosingSchema,
 } from '@dutylane/domain/fleet/issue';
+import { moneyLabel } from '@dutylane/domain/fleet/money';
 import type { ReactElement } from 'react';
 import { SwitchField } from '../../components/fields/SwitchField';
 import { TextField } from '../../components/fields/TextField';
@@ -12,11 +13,13 @@ import { FormScreen } from '../../components/frames/FormScreen';
 import { NoDataScreen } from '../../components/frames/NoDataScreen';
 import { Card } from '../../components/shared/Card';
 import { Notice } from '../../components/shared/Notice';
+import { useMembership } from '../../context/membership';
 import { useOpenIssues } from '../../hooks/fleet/useOpenIssues';
 import { useVehicles } from '../../hooks/fleet/useVehicles';
 import { useQueuedForm } from '../../hooks/shared/useQueuedForm';
 import { useRead } from '../../hooks/shared/useRead';
 import type { ScreenProps } from '../../navigation/routes';
+import * as expensesApi from '../../services/expenses';
 import * as issuesApi from '../../services/issues';
 
 function ClosingForm({ issue }: { issue: Issue }): ReactElement {
@@ -24,6 +27,8 @@ function ClosingForm({ issue }: { issue: Issue }): ReactElement {
   const hasOtherFault = useOpenIssues(issue.vehicleId).data?.some(
     (other) => other.id !== issue.id && isGrounding(other),
   );
+  const { currency } = useMembership().company;
+  const recordedCents = useRead(expensesApi.expenses({ issueId: issue.id })).data?.totalCents ?? 0;
   const mayReturn = isOutOfService && !hasOtherFault;
 
   const form = useQueuedForm({
@@ -41,9 +46,16 @@ function ClosingForm({ issue }: { issue: Issue }): ReactElement {
       form={form}
       submit={{ label: 'Resolve issue', icon: 'checkmark' }}
     >
+      {recordedCents > 0 && (
+        <Notice
+          text={`${moneyLabel(recordedCents, currency)} is already recorded. A cost here is added to it.`}
+        />
+      )}
       <Card>
         <AmountField label="Cost" placeholder="Optional" />
-        <TextField name="vendor" label="Vendor" placeholder="Optional" autoCapitalize="words" />
+        {form.values.amountCents !== '' && (
+          <TextField name="vendor" label="Vendor" placeholder="Optional" autoCapitalize="words" />
+        )}
         <TextField
           name="note"
           label="Note"

@@ -11,6 +11,7 @@ import { VehicleCard } from '../../components/fleet/VehicleCard';
 import { DetailScreen } from '../../components/frames/DetailScreen';
 import { NoDataScreen } from '../../components/frames/NoDataScreen';
 import { Card } from '../../components/shared/Card';
+import { Notice } from '../../components/shared/Notice';
 import { SectionTitle } from '../../components/shared/SectionTitle';
 import { QUEUED } from '../../components/shared/StatusChip';
 import { Text } from '../../components/shared/Text';
@@ -18,6 +19,7 @@ import { useMembership } from '../../context/membership';
 import { useIssuePhotos } from '../../hooks/fleet/useIssuePhotos';
 import { useVehicles } from '../../hooks/fleet/useVehicles';
 import { useRead } from '../../hooks/shared/useRead';
+import { useUnsent } from '../../hooks/shared/useUnsent';
 import { type ScreenProps, useStack } from '../../navigation/routes';
 import * as expensesApi from '../../services/expenses';
 import * as issuesApi from '../../services/issues';
@@ -53,6 +55,7 @@ export function IssueScreen({ route, navigation }: ScreenProps<'Issue'>): ReactE
   const { data: issue, failure } = useRead(issuesApi.issue(issueId));
   const expenses = useRead(isManager ? expensesApi.expenses({ issueId }) : null).data?.items ?? [];
   const vehicle = useVehicles().find(issue?.vehicleId);
+  const isUnheard = useUnsent().some((entry) => entry.urgent && entry.record?.id === issueId);
   if (!issue) return <NoDataScreen title="Issue" failure={failure} />;
 
   return (
@@ -62,6 +65,9 @@ export function IssueScreen({ route, navigation }: ScreenProps<'Issue'>): ReactE
       subtitle={vehicle ? unitLabel(vehicle) : ''}
       statuses={[issueStatus(issue.status), issue.queued && QUEUED]}
     >
+      {isUnheard && (
+        <Notice tone="bad" icon="call" text="Nobody has been told yet, so phone it in." />
+      )}
       {isManager && <IssueActions issue={issue} vehicle={vehicle} />}
       <Report issue={issue} />
       {isManager && <StrandedShifts vehicleId={issue.vehicleId} />}

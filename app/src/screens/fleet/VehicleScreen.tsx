@@ -85,7 +85,7 @@ export function VehicleScreen({ route, navigation }: ScreenProps<'Vehicle'>): Re
       <ShortList
         title="Open issues"
         reading={openIssues}
-        whenEmpty="Nothing has been reported."
+        whenEmpty="No open issues."
         renderItem={(issue) => <IssueCard issue={issue} />}
         onSeeAll={() =>
           navigation.push('Issues', { title: 'Open issues', query: { vehicleId, resolved: false } })

@@ -35,7 +35,7 @@ export function GeneratedScreen({ route }: ScreenProps<'Generated'>): ReactEleme
             text={
               shortDays > 0
                 ? `${countOf(shortDays, 'day is', 'days are')} still short of the minimum.`
-                : 'No day is short of its minimum.'
+                : 'No slot still to start is short of its minimum.'
             }
           />
         }

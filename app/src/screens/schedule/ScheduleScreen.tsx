@@ -51,7 +51,7 @@ export function ScheduleScreen({
       </ScheduleHeader>
 
       <View style={styles.sheet}>
-        <SyncNotices />
+        <SyncNotices withUnsent />
         <View style={styles.tools}>
           <View style={layout.spread}>
             <TextButton

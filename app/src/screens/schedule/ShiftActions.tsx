@@ -8,21 +8,22 @@ import {
 import { shiftLabel } from '@dutylane/domain/schedule/timing';
 import { can } from '@dutylane/domain/team/permissions';
 import type { ReactElement } from 'react';
-import { ActionTiles } from '../../components/shared/ActionTiles';
+import { ActionTiles, type Tile } from '../../components/shared/ActionTiles';
+import { Notice } from '../../components/shared/Notice';
 import { useMembership } from '../../context/membership';
-import { useChange, useOrigin } from '../../hooks/shared/useChange';
-import { useTypes } from '../../hooks/time-off/useTypes';
+import { useChange } from '../../hooks/shared/useChange';
+import { useCallInSick } from '../../hooks/time-off/useCallInSick';
+import { usePendingRequest } from '../../hooks/time-off/usePendingRequest';
 import { useStack } from '../../navigation/routes';
 import * as scheduleApi from '../../services/schedule';
-import * as timeOffApi from '../../services/time-off';
 
 /** What this member may do with a scheduled shift. */
 export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
   const navigation = useStack();
   const { member, now, today } = useMembership();
   const makeChange = useChange();
-  const newOrigin = useOrigin();
-  const sickType = useTypes().all.find((type) => type.key === 'sick');
+  const callInSick = useCallInSick(shift);
+  const pending = usePendingRequest(shift);
 
   const isAdmin = can(member, 'timeOff.manage');
   const isOwn = shift.driverUid === member.uid;
@@ -49,53 +50,48 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
     makeChange(scheduleApi.setOffered(shift, !shift.offered), { savedMessage });
   }
 
-  function callInSick(sickTypeId: string): void {
-    const origin = newOrigin();
-    makeChange(timeOffApi.callInSick(shift, sickTypeId, origin), {
-      confirm: {
-        title: 'Call in sick?',
-        message: `Your admins get a request for ${shiftLabel(shift)}.`,
-        action: 'Send',
-      },
-      savedMessage: 'Your admins have been told.',
-      onDone: () => navigation.replace('Request', { id: origin.id }),
-    });
+  function sickTiles(): Tile[] {
+    if (isAdmin) {
+      const onPress = (): void => navigation.navigate('SickCall', { shiftId: shift.id });
+      return [{ label: isToday ? 'Sick today' : 'Sick that day', icon: 'medkit', onPress }];
+    }
+    if (!isOwn || !callInSick || pending || hasEnded(shift, now)) return [];
+    const whole: Tile = { label: "I'm sick", icon: 'medkit', onPress: () => callInSick('start') };
+    const rest: Tile = { label: 'Going home sick', icon: 'home', onPress: () => callInSick('now') };
+    return hasStarted(shift, now) ? [whole, rest] : [whole];
   }
 
   return (
-    <ActionTiles
-      tiles={[
-        isAdmin && {
-          label: isToday ? 'Sick today' : 'Sick that day',
-          icon: 'medkit',
-          onPress: () => navigation.navigate('SickCall', { shiftId: shift.id }),
-        },
-        !isAdmin &&
+    <>
+      {pending && (
+        <Notice
+          tone="warning"
+          text="A time-off request for this shift is waiting for a decision."
+          onPress={() => navigation.push('Request', { id: pending.id })}
+        />
+      )}
+      <ActionTiles
+        tiles={[
+          ...sickTiles(),
+          mayChangeVehicle(member, shift, now) && {
+            label: mayChange ? 'Edit' : 'Change vehicle',
+            icon: 'create',
+            onPress: () => navigation.navigate('ShiftEditor', { id: shift.id }),
+          },
           isOwn &&
-          !hasEnded(shift, now) &&
-          !!sickType && {
-            label: "I'm sick",
-            icon: 'medkit',
-            onPress: () => callInSick(sickType.id),
+            !hasStarted(shift, now) && {
+              label: shift.offered ? 'Withdraw offer' : 'Offer shift',
+              icon: 'swap-horizontal',
+              onPress: toggleOffer,
+            },
+          mayChange && {
+            label: 'Cancel shift',
+            icon: 'close-circle',
+            destructive: true,
+            onPress: cancel,
           },
-        mayChangeVehicle(member, shift, now) && {
-          label: mayChange ? 'Edit' : 'Change vehicle',
-          icon: 'create',
-          onPress: () => navigation.navigate('ShiftEditor', { id: shift.id }),
-        },
-        isOwn &&
-          !hasStarted(shift, now) && {
-            label: shift.offered ? 'Withdraw offer' : 'Offer shift',
-            icon: 'swap-horizontal',
-            onPress: toggleOffer,
-          },
-        mayChange && {
-          label: 'Cancel shift',
-          icon: 'close-circle',
-          destructive: true,
-          onPress: cancel,
-        },
-      ]}
-    />
+        ]}
+      />
+    </>
   );
 }

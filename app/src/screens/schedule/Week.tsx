@@ -5,7 +5,9 @@ import type { SlotCoverage } from '@dutylane/domain/schedule/coverage';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { can } from '@dutylane/domain/team/permissions';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { NoData } from '../../components/frames/NoData';
+import { LIST_FOOT } from '../../components/frames/RecordList';
 import { Scroll } from '../../components/frames/Scroll';
 import { needLabel, vehicleWarning } from '../../components/schedule/statuses';
 import { DayLine, ShiftLine, VacantLine } from '../../components/schedule/week-lines';
@@ -20,10 +22,18 @@ import { useNames } from '../../hooks/team/useNames';
 import { useStack } from '../../navigation/routes';
 import { tones } from '../../theme';
 
+function InPlaceOfDays({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <Scroll>
+      <View style={{ paddingBottom: LIST_FOOT }}>{children}</View>
+    </Scroll>
+  );
+}
+
 function EmptyWeek({ isAdmin }: { isAdmin: boolean }): ReactElement {
   const navigation = useStack();
   return (
-    <Scroll>
+    <InPlaceOfDays>
       <EmptyState
         icon="calendar-outline"
         title="No shifts this week"
@@ -42,7 +52,7 @@ function EmptyWeek({ isAdmin }: { isAdmin: boolean }): ReactElement {
             : undefined
         }
       />
-    </Scroll>
+    </InPlaceOfDays>
   );
 }
 
@@ -112,9 +122,9 @@ export function Week({
 
   if (!rows)
     return (
-      <Scroll>
+      <InPlaceOfDays>
         <NoData failure={failure} />
-      </Scroll>
+      </InPlaceOfDays>
     );
   if (rows.every((row) => row.kind === 'day' && !row.day.worst))
     return <EmptyWeek isAdmin={isAdmin} />;

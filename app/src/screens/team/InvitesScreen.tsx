@@ -6,6 +6,7 @@ import { OnlineButton } from '../../components/frames/OnlineButton';
 import { RecordList } from '../../components/frames/RecordList';
 import { Screen } from '../../components/frames/Screen';
 import { FilterChips } from '../../components/shared/FilterChips';
+import { Notice } from '../../components/shared/Notice';
 import { RecordCard } from '../../components/shared/RecordCard';
 import { QUEUED } from '../../components/shared/StatusChip';
 import { INVITE_LOOKS, ROLE_ICONS } from '../../components/team/looks';
@@ -58,6 +59,9 @@ export function InvitesScreen({ navigation }: ScreenProps<'Invites'>): ReactElem
     <Screen title="Invites" footer={footer}>
       <RecordList
         reading={reading}
+        header={
+          <Notice text="A code made here adds a new member. For someone already on the team, open their name and tap Invite." />
+        }
         items={reading.data?.items}
         keyOf={(invite) => invite.id}
         renderItem={renderInvite}

@@ -10,7 +10,7 @@ import {
 } from '@dutylane/domain/time-off/request';
 import { BASIS_DAYS_BACK, type RequestBasis } from '@dutylane/domain/time-off/review';
 import type { TimeOffType } from '@dutylane/domain/time-off/type';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ChoiceField } from '../../components/fields/ChoiceField';
 import { DateField, TimeField } from '../../components/fields/MomentField';
 import { SwitchField } from '../../components/fields/SwitchField';
@@ -25,7 +25,7 @@ import { useMembership } from '../../context/membership';
 import type { Form } from '../../hooks/shared/useForm';
 import { useQueuedForm } from '../../hooks/shared/useQueuedForm';
 import { type Reading, useRead } from '../../hooks/shared/useRead';
-import type { ScreenProps } from '../../navigation/routes';
+import { type ScreenProps, useStack } from '../../navigation/routes';
 import * as timeOffApi from '../../services/time-off';
 
 interface Values {
@@ -65,7 +65,10 @@ function RequestForm({
   memberUid: string;
   types: TimeOffType[];
 }): ReactElement {
+  const navigation = useStack();
   const { member, company, today } = useMembership();
+  const isAdmin = can(member, 'timeOff.manage');
+  const [filedId, setFiledId] = useState('');
   const typeOf = ({ typeId }: Partial<NewRequest>): TimeOffType | undefined =>
     types.find((type) => type.id === typeId);
 
@@ -84,6 +87,7 @@ function RequestForm({
     toInput,
     check: (input) => checkClashes(input, basis.data?.requests ?? [], company.timezone),
     change(input, origin) {
+      setFiledId(origin.id);
       const charge = chargeFor(input, basis.data ?? USUAL_CALENDAR);
       return timeOffApi.fileRequest(
         input,
@@ -92,6 +96,8 @@ function RequestForm({
       );
     },
     savedMessage: 'Request sent.',
+    // An admin's request is pending like any other, so it opens for their decision.
+    onDone: isAdmin ? () => navigation.replace('Request', { id: filedId }) : undefined,
   });
   const { values } = form;
   const basis = useBasis(values);
@@ -110,7 +116,7 @@ function RequestForm({
       submit={{ label: 'Send request', icon: 'send' }}
     >
       <Card>
-        {can(member, 'timeOff.manage') && <MemberField name="driverUid" label="Member" />}
+        {isAdmin && <MemberField name="driverUid" label="Member" />}
         <ChoiceField
           name="typeId"
           label="Type"

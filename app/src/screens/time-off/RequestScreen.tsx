@@ -74,7 +74,7 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactElement {
   return (
     <Screen
       title={isToDecide ? 'Review request' : 'Time off'}
-      headerEnd={isToDecide && <TextButton label="Withdraw" onPress={cancel} />}
+      headerEnd={isToDecide && <TextButton label="Cancel request" onPress={cancel} />}
       footer={isToDecide ? <Decision request={request} /> : cancelButton}
     >
       {isAdmin && isLive ? (

@@ -1,3 +1,4 @@
+import { isWithin } from '@dutylane/domain/calendar/dates';
 import { rangeLabel } from '@dutylane/domain/calendar/labels';
 import { nextGap } from '@dutylane/domain/dispatch/cover';
 import { groupBy } from '@dutylane/domain/lists/group-by';
@@ -23,10 +24,15 @@ import * as timeOffApi from '../../services/time-off';
 type OtherAway = RequestReview['othersAway'][number];
 
 /** For each day: the slots that this request leaves wanting, or else the day's worst. */
-function tellingSlots(slots: SlotImpact[]): SlotImpact[] {
-  return [...groupBy(slots, (slot) => slot.date).values()].flatMap((ofDay) => {
+function tellingSlots(slots: SlotImpact[], request: TimeOffRequest): SlotImpact[] {
+  return [...groupBy(slots, (slot) => slot.date)].flatMap(([date, ofDay]) => {
     const leftWanting = ofDay.filter((slot) => slot.couldCover !== null);
-    return leftWanting.length > 0 ? leftWanting : (worstSlot(ofDay) ?? []);
+    if (leftWanting.length > 0) return leftWanting;
+    // The night before matters only if it lacks someone.
+    const relevant = ofDay.filter(
+      (slot) => isWithin(date, datesOf(request)) || slot.gaps.length > 0,
+    );
+    return worstSlot(relevant) ?? [];
   });
 }
 
@@ -88,7 +94,10 @@ export function Review({
         </>
       }
       items={[
-        ...section(isPending ? 'Coverage if approved' : 'Coverage', tellingSlots(coverage)),
+        ...section(
+          isPending ? 'Coverage if approved' : 'Coverage',
+          tellingSlots(coverage, request),
+        ),
         ...section('Also off, or asking to be', othersAway),
       ]}
       keyOf={(item) => ('ruleId' in item ? `${item.ruleId} ${item.date}` : item.id)}
