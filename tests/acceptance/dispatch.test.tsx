@@ -15,9 +15,11 @@ import {
   see,
   seeAll,
   seeNo,
+  seeScreen,
   serverForThisFile,
   setTime,
   tap,
+  toggle,
 } from './support';
 
 const server = serverForThisFile();
@@ -72,6 +74,24 @@ describe('a sick call', () => {
     await see('Pending');
     await see('Sick');
   });
+
+  it('from a driver who goes home part-way asks only for the rest of the shift', async () => {
+    await addAnasShift({ startTime: '06:00', endTime: '14:00' });
+    await openAppAs(ana);
+
+    await goTo('On shift', 'Going home sick', 'Send');
+
+    await see('Jun 1 from 10:00');
+  });
+
+  it('that waits for a decision shows on its shift', async () => {
+    await ana.post(`/shifts/${(await addAnasShift()).id}/sick-request`, {});
+    await openAppAs(admin);
+
+    await goTo('Ana Ruiz', /waiting for a decision/);
+
+    await seeScreen('Review request');
+  });
 });
 
 describe('a grounded vehicle', () => {
@@ -80,6 +100,7 @@ describe('a grounded vehicle', () => {
     await addVehicle(admin, { unitNumber: '14' });
     await addAnasShift({ vehicleId: vehicle.id });
     await addAnasShift({ vehicleId: vehicle.id, date: '2027-06-02' });
+    await addAnasShift({ vehicleId: vehicle.id, date: '2027-06-15' });
     await addIssue(ben, { vehicleId: vehicle.id, severity: 'high' });
     await openAppAs(admin);
   });
@@ -95,10 +116,19 @@ describe('a grounded vehicle', () => {
     expect(await seeAll('Unit 14')).toHaveLength(2);
   });
 
-  it('needs attention until its shifts have a spare', async () => {
+  it('keeps the shifts that are weeks away, unless they are asked for', async () => {
+    await goTo(/^Needs attention/, 'Unit 12 is out of service', 'Unit 14');
+    await see('Move 2 shifts');
+
+    await toggle('Later shifts too');
+
+    await see('Move 3 shifts');
+  });
+
+  it('needs attention until its next 14 days have a spare', async () => {
     await goTo(/^Needs attention/, 'Unit 12 is out of service', 'Unit 14', 'Move 2 shifts');
 
-    await see('Nothing to move');
+    await see('1 shift needs a spare');
     await tap('Back');
     await see('All clear');
   });

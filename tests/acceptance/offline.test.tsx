@@ -5,7 +5,9 @@ import {
   goOnline,
   goTo,
   openAppAs,
+  phone,
   restartApp,
+  returnToApp,
   see,
   seeNo,
   seeScreen,
@@ -35,6 +37,15 @@ describe('reading offline', () => {
     await see(BANNER);
     await tap('Next week');
     await see('06:00–14:00');
+  });
+
+  it('says so when the server answers but cannot give fresh data', async () => {
+    await openAppAs(ana);
+
+    phone.network.state = 'failing';
+    await returnToApp();
+
+    await see('The server has a problem – showing saved data');
   });
 
   it('says what was never saved, and loads it on reconnecting', async () => {

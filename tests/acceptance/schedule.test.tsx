@@ -12,6 +12,7 @@ import {
   goTo,
   openAppAs,
   pick,
+  returnToApp,
   see,
   seeNo,
   seeScreen,
@@ -238,4 +239,23 @@ describe('a company holiday', () => {
 
     await see('No holidays yet');
   });
+});
+
+it('opens on the new week when the app was left open for days', async () => {
+  await openAppAs(ana);
+  await tap('Previous week');
+
+  jest.setSystemTime(new Date('2027-06-08T15:00:00Z'));
+  await returnToApp();
+
+  await see('Jun 7 – 13');
+});
+
+it('marks a driver’s approved days off in their own week', async () => {
+  await addRule(admin);
+  await addApprovedTimeOff(admin, { driverUid: ana.uid, startDate: '2027-06-02' });
+
+  await openAppAs(ana);
+
+  await see('Wed, Jun 2', 'Your time off');
 });

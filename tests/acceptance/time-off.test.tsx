@@ -94,7 +94,7 @@ describe('the request form', () => {
 
     await goTo('Team', 'Ana Ruiz', 'File time off', 'Send request');
 
-    await seeScreen('Ana Ruiz');
+    await seeScreen('Review request');
     expect(await itemsOf(ana, '/timeoff')).toMatchObject([{ driverUid: ana.uid }]);
   });
 });

@@ -22,6 +22,7 @@ const ALL_BUT_THE_DATE = [
   'hrtime',
 ];
 jest.useFakeTimers({ now: new Date(TEST_NOW), doNotFake: ALL_BUT_THE_DATE });
+afterEach(() => jest.setSystemTime(new Date(TEST_NOW)));
 
 const real = { setTimeout, clearTimeout };
 const longTimers = new Set();

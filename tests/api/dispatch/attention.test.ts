@@ -91,3 +91,9 @@ it('gives a fleet manager the vehicles alone', async () => {
 
   expect(await attention(fleet)).toMatchObject([{ kind: 'vehicle' }]);
 });
+
+it('keeps listing an undecided request whose date has passed', async () => {
+  const request = await addRequest(admin, { startDate: '2027-05-28' });
+
+  expect(await attention()).toMatchObject([{ kind: 'request', request: { id: request.id } }]);
+});

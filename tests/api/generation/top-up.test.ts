@@ -1,7 +1,7 @@
 import { datesIn } from '@dutylane/domain/calendar/dates';
 import { describe, expect, it } from 'vitest';
 import { serverForThisFile } from '../../support/file-server';
-import { newAdmin } from '../../support/people';
+import { newAdmin, newColleague } from '../../support/people';
 import { addRule, itemsOf } from '../../support/records';
 import { addDrivers, driversOn, EVERY_DAY, generate, scheduled } from './support';
 
@@ -114,6 +114,18 @@ describe('the daily top-up', () => {
     expect(await itemsOf(admin, '/alerts')).toMatchObject([
       { target: { type: 'day', id: '2027-07-28' } },
     ]);
+  });
+
+  it('does not alert a driver to each new date', async () => {
+    const admin = await newAdmin(server);
+    const ana = await newColleague(admin);
+    await addRule(admin, { driverUids: [ana.uid] });
+    await generate(admin);
+    const alertsBefore = await itemsOf(ana, '/alerts');
+
+    await runJobsOn('2027-06-02');
+
+    expect(await itemsOf(ana, '/alerts')).toEqual(alertsBefore);
   });
 
   it('gives the admins no alert when every minimum is met', async () => {
