@@ -1,6 +1,7 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { datesIn } from '../calendar/dates';
 import { planRuleChange } from './rule-change';
-import { NOW, rosterWith, rule, shift } from './schedule.fixtures';
+import { driver, NOW, rosterWith, rule, shift } from './schedule.fixtures';
 
 const generated = (fields) => shift({ ruleId: 'day', ...fields });
 
@@ -64,5 +65,51 @@ it('leaves today’s shift alone when its new start has already passed', () => {
   expect(changeOf({ startTime: '05:00' }, [generated()], halfPastFive)).toMatchObject({
     moved: [],
     cancelled: [],
+  });
+});
+
+it('cancels a shift whose new times would overlap the one left alone today', () => {
+  const night = { startTime: '22:00', endTime: '06:00' };
+  const tonight = [generated(night), generated({ ...night, driverUid: 'ben' })];
+  const tomorrow = generated({ ...night, driverUid: 'ben', date: '2027-06-08' });
+  const noon = new Date('2027-06-07T12:00-05:00');
+
+  const { cancelled } = changeOf({ startTime: '05:00' }, [...tonight, tomorrow], noon);
+
+  expect(cancelled).toEqual([tomorrow]);
+});
+
+describe('five drivers who each work all 40 of their hours, Monday to Friday', () => {
+  const driverUids = [...'ABCDE'];
+  const dates = datesIn({ from: '2027-06-07', to: '2027-06-11' });
+  const week = dates.flatMap((date) =>
+    driverUids.map((driverUid) => generated({ date, driverUid })),
+  );
+
+  function changeOfWeek(edit, shifts = week) {
+    const before = rule({ driverUids, minDrivers: 3, maxDrivers: 5 });
+    const drivers = driverUids.map((uid) => driver(uid, { maxHoursPerWeek: 40 }));
+    const roster = rosterWith({ rules: [{ ...before, ...edit }], drivers, shifts });
+    return planRuleChange(before, shifts, roster, NOW);
+  }
+
+  it('lose one shift on each day when the shifts get longer', () => {
+    const { cancelled } = changeOfWeek({ endTime: '14:30' });
+
+    expect(cancelled.map((each) => each.date)).toEqual(dates);
+  });
+
+  it('lose as many shifts as each other to a lower maximum', () => {
+    const { cancelled } = changeOfWeek({ maxDrivers: 4 });
+
+    expect(cancelled.map((each) => each.driverUid).sort()).toEqual(driverUids);
+  });
+
+  it('lose the same shifts in whatever order a day’s shifts were loaded', () => {
+    const reordered = dates.flatMap((date) => week.filter((each) => each.date === date).reverse());
+
+    const { cancelled } = changeOfWeek({ maxDrivers: 4 }, reordered);
+
+    expect(cancelled).toEqual(changeOfWeek({ maxDrivers: 4 }).cancelled);
   });
 });
