@@ -1,7 +1,7 @@
 import type { Secrets } from '../device/device';
 import type { Send } from '../services/http';
 import { parseStored } from './storage';
-import { Turns } from './turns';
+import { Turns } from '@dutylane/domain/async/turns';
 
 const KEY = 'unfinished-sign-outs';
 
@@ -44,6 +44,6 @@ export class SignOuts {
       if (tokens.length > 0) await this.secrets.set(KEY, JSON.stringify(tokens));
       else await this.secrets.remove(KEY);
     };
-    await this.turns.take(store).catch(() => undefined);
+    await this.turns.take(KEY, store).catch(() => undefined);
   }
 }

@@ -12,7 +12,7 @@ import { found } from './rows';
 import { inCompany, type LockedScope, type Scope, type View, type Write } from './scope';
 import { companies } from './tables/companies';
 import { members } from './tables/team';
-import { Turns } from './turns';
+import { Turns } from '@dutylane/domain/async/turns';
 
 /** The one way in to a company's data. */
 @Injectable()

@@ -5,7 +5,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { Clock } from '../clock';
 import { Database, type Queries } from '../database/database';
 import { attempts } from '../database/tables/accounts';
-import { Turns } from '../database/turns';
+import { Turns } from '@dutylane/domain/async/turns';
 import { Refusal } from '../http/refusal';
 import { digestOf, expiryAfter } from './secrets';
 
