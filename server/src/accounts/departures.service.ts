@@ -1,13 +1,13 @@
 import type { Account } from '@dutylane/domain/accounts/account';
 import type { Member } from '@dutylane/domain/team/member';
 import { Injectable } from '@nestjs/common';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { membersWith } from '../alerts/new-alert';
 import { CompanyData } from '../database/company-data';
 import { Database, LONG_STATEMENT_TIMEOUT_MS, type Queries } from '../database/database';
 import { nextVersion } from '../database/rows';
 import { inCompany, type LockedScope } from '../database/scope';
-import { accounts, resetCodes } from '../database/tables/accounts';
+import { accounts } from '../database/tables/accounts';
 import { alerts } from '../database/tables/alerts';
 import { companies } from '../database/tables/companies';
 import { idempotencyKeys } from '../database/tables/idempotency';
@@ -15,7 +15,12 @@ import { members } from '../database/tables/team';
 import { admit, noCompany } from '../http/access';
 import { invalidField } from '../http/refusal';
 import { refuseIfLastAdmin, releaseMember } from '../team/deactivation';
-import { withdrawResetCode } from './reset-codes';
+import { withdrawCompanyResetCodes, withdrawResetCode } from './reset-codes';
+
+/** Phones turn a typed apostrophe into a curly one. */
+function asTyped(name: string): string {
+  return name.toLowerCase().replace(/[‘’]/g, "'");
+}
 
 async function memberOf(db: Queries, account: Account): Promise<Member | undefined> {
   const [member] = await db.select().from(members).where(eq(members.accountId, account.id));
@@ -86,14 +91,10 @@ export class DeparturesService {
   deleteCompany(account: Account, typedName: string): Promise<void> {
     return this.asMember(account, async (scope, member) => {
       admit(member, 'company.manage');
-      if (typedName.toLowerCase() !== scope.company.name.toLowerCase()) {
+      if (asTyped(typedName) !== asTyped(scope.company.name)) {
         throw invalidField('wrong_name', 'companyName', 'That is not the name of your company.');
       }
-      const theirAccounts = scope.db
-        .select({ id: members.accountId })
-        .from(members)
-        .where(inCompany(scope, members));
-      await scope.db.delete(resetCodes).where(inArray(resetCodes.accountId, theirAccounts));
+      await withdrawCompanyResetCodes(scope);
       // Years of records can take longer to delete than any other statement is allowed.
       await scope.db.execute(`set local statement_timeout = ${LONG_STATEMENT_TIMEOUT_MS}`);
       await scope.db.delete(companies).where(eq(companies.id, scope.company.id));

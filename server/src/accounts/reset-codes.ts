@@ -1,6 +1,8 @@
+import { inCompany, type Scope } from '../database/scope';
+import { members } from '../database/tables/team';
 import type { ResetCode } from '@dutylane/domain/accounts/account';
 import { HOUR_MS } from '@dutylane/domain/calendar/dates';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Queries } from '../database/database';
 import { resetCodes } from '../database/tables/accounts';
 import { digestOf, expiryAfter, newTypedCode } from '../sign-in/secrets';
@@ -25,4 +27,13 @@ export async function issueResetCode(
 /** For when the admin who made the code no longer has a say over the account. */
 export async function withdrawResetCode(db: Queries, accountId: string | null): Promise<void> {
   if (accountId) await db.delete(resetCodes).where(eq(resetCodes.accountId, accountId));
+}
+
+/** For when an admin goes, since any of these codes may be in their hands. */
+export async function withdrawCompanyResetCodes(scope: Scope): Promise<void> {
+  const accountIds = scope.db
+    .select({ id: members.accountId })
+    .from(members)
+    .where(inCompany(scope, members));
+  await scope.db.delete(resetCodes).where(inArray(resetCodes.accountId, accountIds));
 }

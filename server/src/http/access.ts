@@ -44,7 +44,7 @@ export function refuseIfDeactivated(member: Member | null): void {
     throw new Refusal(
       403,
       'member_deactivated',
-      'Your company has deactivated you. Ask your admin.',
+      'Your company has deactivated you. Ask your admin, or leave the company from the sign-in page.',
     );
   }
 }

@@ -1,3 +1,4 @@
+import { withdrawCompanyResetCodes } from '../accounts/reset-codes';
 import type { Member } from '@dutylane/domain/team/member';
 import { arrayContains, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { inCompany, type LockedScope, type Scope } from '../database/scope';
@@ -31,13 +32,13 @@ export async function refuseIfLastAdmin(
     throw invalidField(
       'last_admin',
       field,
-      'A company needs an admin. Make someone else an admin first.',
+      'A company needs an admin. Make someone else an admin first, or delete the company in Company settings.',
     );
   }
 }
 
 /** Frees all that lay ahead of a member who is deactivated or leaves. Their history stays. */
-export async function releaseMember(scope: LockedScope, { uid }: Member): Promise<void> {
+export async function releaseMember(scope: LockedScope, { uid, role }: Member): Promise<void> {
   await cancelShifts(
     scope,
     await loadFutureShifts(scope, eq(shifts.driverUid, uid)),
@@ -59,4 +60,5 @@ export async function releaseMember(scope: LockedScope, { uid }: Member): Promis
 
   await revokeUnusedInvites(scope, 'memberUid', uid);
   await revokeUnusedInvites(scope, 'createdBy', uid);
+  if (role === 'admin') await withdrawCompanyResetCodes(scope);
 }

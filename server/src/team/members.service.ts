@@ -1,3 +1,4 @@
+import { alerts } from '../database/tables/alerts';
 import { type Page, wholeList } from '@dutylane/domain/api/page';
 import type {
   Colleague,
@@ -11,7 +12,7 @@ import { can } from '@dutylane/domain/team/permissions';
 import { compareNames } from '@dutylane/domain/text/compare-names';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { withdrawResetCode } from '../accounts/reset-codes';
+import { withdrawCompanyResetCodes, withdrawResetCode } from '../accounts/reset-codes';
 import { CompanyData } from '../database/company-data';
 import { nextVersion, only } from '../database/rows';
 import { inCompany, type Write } from '../database/scope';
@@ -54,6 +55,12 @@ async function followRoleChange(write: Write, member: Member): Promise<void> {
   await withdrawResetCode(write.db, member.accountId);
   await matchInviteToRole(write, member);
   await revokeUnusedInvites(write, 'createdBy', member.uid);
+}
+
+/** Their reset codes would let them back in, and their alerts tell of colleagues' time off. */
+async function followDemotion(write: Write, { uid }: Member): Promise<void> {
+  await withdrawCompanyResetCodes(write);
+  await write.db.delete(alerts).where(inCompany(write, alerts, eq(alerts.memberUid, uid)));
 }
 
 @Injectable()
@@ -99,6 +106,7 @@ export class MembersService {
 
       const saved = await saveMember(write, member, edit);
       if (changesRole) await followRoleChange(write, saved);
+      if (changesRole && member.role === 'admin') await followDemotion(write, saved);
       if (deactivates) await releaseMember(write, saved);
       return saved;
     });
