@@ -222,6 +222,7 @@ CREATE TABLE "time_off_requests" (
 	"end_date" date NOT NULL,
 	"partial_hours" numeric,
 	"partial_start" text,
+	"away_from" timestamp with time zone,
 	"away_until" timestamp with time zone,
 	"hours" numeric NOT NULL,
 	"charged_dates" date[] NOT NULL,

@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
-import { coverageOf, crewOf } from '../schedule/coverage';
-import { CHICAGO, driver, NOW, rosterWith, shift, slot } from '../schedule/schedule.fixtures';
+import { coverageOf } from '../schedule/coverage';
+import {
+  CHICAGO,
+  crewOf,
+  driver,
+  NOW,
+  rosterWith,
+  shift,
+  slot,
+} from '../schedule/schedule.fixtures';
 import { absence, daysOff } from '../time-off/request.fixtures';
 import { candidatesFor, nextGap, vacancyIn } from './cover';
 

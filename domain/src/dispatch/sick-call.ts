@@ -3,7 +3,7 @@ import * as field from '../api/fields';
 import { addDays, type ClockTime, oneDay } from '../calendar/dates';
 import { roundedHours } from '../calendar/labels';
 import { sharedMinutes, spanOfDates, spanOfRecord } from '../calendar/span';
-import { instantAt, localDate, localTime } from '../calendar/zone';
+import { instantAt, localTime } from '../calendar/zone';
 import { sumOf } from '../lists/sum-of';
 import type { Shift } from '../schedule/shift';
 import type { ShiftTimes } from '../schedule/timing';
@@ -16,6 +16,8 @@ export interface SickCallOptions extends Candidates {
   /** The sick hours that would be charged. */
   hours: number;
   shiftsToCancel: number;
+  /** When the work that stays ends. Null if none of the shift was worked. */
+  wentHomeAt: ClockTime | null;
   /** What a stand-in would work. Null when the shift is already over. */
   shift: ShiftTimes | null;
 }
@@ -25,7 +27,7 @@ export interface SickCallResult {
   cover: Shift | null;
 }
 
-export type SickTime = RequestedTime & Pick<TimeOffRequest, 'awayUntil'>;
+export type SickTime = RequestedTime & Pick<TimeOffRequest, 'awayFrom' | 'awayUntil'>;
 
 /** The moment within the shift that has this clock time. Null if the shift has no such moment. */
 export function momentInShift(shift: Shift, time: ClockTime, timezone: string): number | null {
@@ -45,12 +47,11 @@ export function sickTimeFrom(
   driver: { shifts: Shift[]; requests: TimeOffRequest[] },
   timezone: string,
 ): SickTime {
-  const date = localDate(start, timezone);
-  const dates = { startDate: date, endDate: date };
+  const dates = { startDate: chosen.date, endDate: chosen.date };
   const work = driver.shifts.filter((shift) => shift.date === chosen.date).map(spanOfRecord);
   const otherTimeOff = requestsSharingDates(dates, driver.requests);
   if (otherTimeOff.length === 0 && work.every((shift) => shift.start >= start)) {
-    return { ...dates, partialHours: null, partialStart: null, awayUntil: null };
+    return { ...dates, partialHours: null, partialStart: null, awayFrom: null, awayUntil: null };
   }
 
   const midnight = spanOfDates(oneDay(chosen.date), timezone).end;
@@ -61,13 +62,16 @@ export function sickTimeFrom(
     ...dates,
     partialHours: Math.min(hoursMissed, tidyHours(hoursLeft)),
     partialStart: localTime(start, timezone),
+    awayFrom: new Date(away.start).toISOString(),
     awayUntil: new Date(away.end).toISOString(),
   };
 }
 
 const wentHomeAt = field.time('Time they went home').nullable();
 
+/** `driverUid` is whose shift it was when it was shown, so a hand-over since then is noticed. */
 export const sickCallSchema = yup.object({
+  driverUid: field.id('Driver'),
   wentHomeAt,
   standInUid: field.id('Stand-in').nullable(),
 });

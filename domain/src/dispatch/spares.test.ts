@@ -7,7 +7,12 @@ const tuesday = shift({ vehicleId: '12', date: '2027-06-08' });
 
 function sparesAmong(vehicles, otherShifts = []) {
   const roster = rosterWith({ vehicles, shifts: [monday, tuesday, ...otherShifts] });
-  return sparesFor([monday, tuesday], { vehicles, shiftsLostToTimeOff: [] }, roster);
+  return sparesFor(
+    [monday, tuesday],
+    { vehicles, shiftsLostToTimeOff: [] },
+    roster,
+    new Date('2027-06-01'),
+  );
 }
 
 it('puts the spare that is free for the most shifts first', () => {

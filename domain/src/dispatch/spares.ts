@@ -26,11 +26,18 @@ export interface SpareOptions {
   spares: Spare[];
 }
 
-/** Why the spare cannot take the shift, if there is a reason. */
-export function objectionTo(spare: Vehicle, shift: Shift, roster: Roster): string | null {
+/** Why the spare cannot take what is left of the shift, if there is a reason. */
+export function objectionTo(
+  spare: Vehicle,
+  shift: Shift,
+  roster: Roster,
+  now: Date,
+): string | null {
   const trouble = troubleOn(shift.date, spare);
   if (trouble) return `${unitLabel(spare)} is ${VEHICLE_TROUBLE_NAMES[trouble]}.`;
-  return checkVehicleFree({ ...roster.dutyOf(shift.id), vehicleId: spare.id }, roster);
+  const duty = roster.dutyOf(shift.id);
+  const when = { ...duty.when, start: Math.max(duty.when.start, now.getTime()) };
+  return checkVehicleFree({ ...duty, when, vehicleId: spare.id }, roster);
 }
 
 /** The best vehicles to move stranded shifts to: those that fit the most shifts first. */
@@ -38,11 +45,12 @@ export function sparesFor(
   stranded: Shift[],
   fleet: { vehicles: Vehicle[]; shiftsLostToTimeOff: Shift[] },
   roster: Roster,
+  now: Date,
 ): Spare[] {
   const lostByVehicle = groupBy(fleet.shiftsLostToTimeOff, (shift) => shift.vehicleId);
   return fleet.vehicles
     .map((vehicle) => {
-      const fitted = stranded.filter((shift) => !objectionTo(vehicle, shift, roster));
+      const fitted = stranded.filter((shift) => !objectionTo(vehicle, shift, roster, now));
       const leftIdle = (lostByVehicle.get(vehicle.id) ?? []).some((lost) =>
         fitted.some((shift) => overlaps(spanOfRecord(lost), spanOfRecord(shift))),
       );

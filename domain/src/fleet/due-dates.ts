@@ -9,7 +9,7 @@ export const DUE_FIELDS = {
   registration: 'registrationExpiry',
   inspection: 'nextInspection',
 } as const;
-export const DUE_KIND_NAMES: Record<DueKind, string> = {
+const DUE_KIND_NAMES: Record<DueKind, string> = {
   registration: 'Registration',
   inspection: 'Inspection',
 };
@@ -46,7 +46,7 @@ export function isDueSoon(due: DueDate, leadDays: number): boolean {
  * So a longer lead time set afterwards doesn't repeat a reminder.
  */
 export function isReminderOwed(reached: number[], sentStages: number[]): boolean {
-  return Math.min(...reached) < Math.min(...sentStages);
+  return reached.some((stage) => sentStages.every((sent) => stage < sent));
 }
 
 /** "in 7 days", "today" or "4 days overdue" */

@@ -21,7 +21,7 @@ export const ISSUE_CATEGORY_NAMES: Record<IssueCategory, string> = {
 
 export const SEVERITIES = ['low', 'medium', 'high'] as const;
 export type Severity = (typeof SEVERITIES)[number];
-export const SEVERITY_NAMES: Record<Severity, string> = {
+const SEVERITY_NAMES: Record<Severity, string> = {
   low: 'Low',
   medium: 'Medium',
   high: 'High',

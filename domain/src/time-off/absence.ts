@@ -1,7 +1,7 @@
 import { type CalendarDate, type DateRange, isWithin, MINUTE_MS } from '../calendar/dates';
 import { overlaps, type Span } from '../calendar/span';
 import { instantAt } from '../calendar/zone';
-import { datesOf, type RequestedTime } from './request';
+import { datesOf, type RequestedTime, type TimeOffRequest } from './request';
 
 /** Time off as the schedule sees it: when someone is away, and nothing about why. */
 export interface Absence extends DateRange {
@@ -10,13 +10,15 @@ export interface Absence extends DateRange {
   hours: Span | null;
 }
 
-/** A request, saved or not. Only sick time that begins within a shift has `awayUntil`. */
-export type TimeAway = RequestedTime & { awayUntil?: string | null };
+/** A request, saved or not. */
+export type TimeAway = RequestedTime & Partial<Pick<TimeOffRequest, 'awayFrom' | 'awayUntil'>>;
 
 /** The hours for which a partial request keeps someone away. Null for whole days. */
 export function partialSpan(time: TimeAway, timezone: string): Span | null {
   if (time.partialHours === null || time.partialStart === null) return null;
-  const start = instantAt(time.startDate, time.partialStart, timezone);
+  const start = time.awayFrom
+    ? Date.parse(time.awayFrom)
+    : instantAt(time.startDate, time.partialStart, timezone);
   if (time.awayUntil) return { start, end: Date.parse(time.awayUntil) };
   return { start, end: start + Math.round(time.partialHours * 60) * MINUTE_MS };
 }

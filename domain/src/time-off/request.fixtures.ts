@@ -10,6 +10,7 @@ export const daysOff = (startDate, endDate = startDate, fields = {}) => ({
   endDate,
   partialHours: null,
   partialStart: null,
+  awayFrom: null,
   awayUntil: null,
   ...fields,
 });

@@ -5,7 +5,7 @@ import type { CalendarDate, ClockTime, DateRange } from '../calendar/dates';
 import { rangeLabel } from '../calendar/labels';
 
 export const HOURS_PER_DAY = 8;
-export const MAX_REQUEST_DAYS = 366;
+const MAX_REQUEST_DAYS = 366;
 export const MAX_NOTE_LENGTH = 500;
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'denied', 'cancelled'] as const;
@@ -26,7 +26,11 @@ export interface TimeOffRequest extends RequestedTime {
   companyId: string;
   driverUid: string;
   typeId: string;
-  /** Set when someone who fell sick part-way through a day is away for longer than is charged. */
+  /**
+   * Set for sick time that takes the rest of a working day. That can be longer than is charged, and
+   * on a night shift it can begin after midnight.
+   */
+  awayFrom: string | null;
   awayUntil: string | null;
   /** Fixed on submit, and spread evenly over `chargedDates`. */
   hours: number;

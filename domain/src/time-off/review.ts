@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../calendar/dates';
 import * as yup from 'yup';
 import * as field from '../api/fields';
 import type { SlotCoverage } from '../schedule/coverage';
@@ -27,11 +28,18 @@ export interface SlotImpact extends SlotCoverage {
   unplanned: boolean;
 }
 
+/** A date with no slot, and so with no minimum. */
+export interface UnruledDay {
+  date: CalendarDate;
+  drivers: number;
+}
+
 /** What an admin weighs before deciding a request. */
 export interface RequestReview {
   balances: BalanceChange[];
   /** Each slot on the request's dates, as it would stand after approval. */
   coverage: SlotImpact[];
+  unruledDays: UnruledDay[];
   shiftsToCancel: number;
   /** Other members' pending and approved requests on those dates. */
   othersAway: Pick<TimeOffRequest, 'id' | 'driverUid' | 'startDate' | 'endDate' | 'status'>[];

@@ -12,7 +12,7 @@ import { insertShift, overrideColumns } from '../schedule/shift-changes';
 import { refuseOutright } from '../schedule/shift-judging';
 import { isScheduled, loadShifts, startsIn } from '../schedule/shift-queries';
 
-/** The vehicles of the cancelled shifts that left this time empty, the closest match first. */
+/** The vehicles of the cancelled shifts that left this time empty, those of absent drivers first. */
 async function loadIdleVehicleIds(scope: Scope, { when }: Vacancy): Promise<string[]> {
   const cancelled = await loadShifts(
     scope,
@@ -20,9 +20,10 @@ async function loadIdleVehicleIds(scope: Scope, { when }: Vacancy): Promise<stri
     startsIn(widen(oneDay(when.date), 1)),
   );
   const minutesLeftEmpty = (shift: Shift): number => sharedMinutes(spanOfRecord(shift), when);
+  const isAbsence = (shift: Shift): number => Number(shift.cancelReason === 'time_off');
   return cancelled
     .filter((shift) => minutesLeftEmpty(shift) > 0)
-    .sort((a, b) => minutesLeftEmpty(b) - minutesLeftEmpty(a))
+    .sort((a, b) => isAbsence(b) - isAbsence(a) || minutesLeftEmpty(b) - minutesLeftEmpty(a))
     .flatMap((shift) => shift.vehicleId ?? []);
 }
 
@@ -45,6 +46,7 @@ export async function assignCover(
   refuseOutright(checkCover(driverUid, vacancy, roster));
 
   const duty = withBestVehicle(dutyFilling(vacancy, driverUid), roster, vehicleIds);
+  // What the rulebook still finds is what cover may break, and is recorded as an override.
   const waived = checkShift(duty, roster).map(({ code }) => code);
   const shift = await insertShift(write, duty, {
     source: 'manager',

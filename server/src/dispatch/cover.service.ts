@@ -17,21 +17,21 @@ import type { Scope } from '../database/scope';
 import type { Caller } from '../http/access';
 import { conflict } from '../http/refusal';
 import { loadRoster } from '../schedule/load-roster';
-import { loadCrews, loadSlots } from '../schedule/slot-queries';
+import { loadStaffing } from '../schedule/slot-queries';
 import { assignCover } from './assign-cover';
 
 async function loadSlot(
   scope: Scope,
   { ruleId, date }: SlotKey,
 ): Promise<{ slot: Slot; coverage: SlotCoverage }> {
-  const slots = await loadSlots(scope, oneDay(date));
+  const { slots, crews, timezone, absences } = await loadStaffing(scope, oneDay(date));
   const slot = found(
     slots.filter(({ rule }) => rule.id === ruleId),
     'slot',
   );
   return {
     slot,
-    coverage: coverageOf(slot, await loadCrews(scope, oneDay(date)), scope.company.timezone),
+    coverage: coverageOf(slot, crews, timezone, absences),
   };
 }
 

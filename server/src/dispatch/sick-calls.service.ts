@@ -18,14 +18,14 @@ import { only } from '../database/rows';
 import type { Write } from '../database/scope';
 import { requests } from '../database/tables/time-off';
 import type { Caller } from '../http/access';
-import { invalidField, notAllowed } from '../http/refusal';
+import { conflict, invalidField, notAllowed } from '../http/refusal';
 import { loadRoster } from '../schedule/load-roster';
 import { loadScheduledShift } from '../schedule/shift-queries';
 import { approveRequest, fileRequest, tellAdminsOfRequest } from '../time-off/request-changes';
 import { assignCover } from './assign-cover';
 import { planSickTime, type SickPlan } from './plan-sick-time';
 
-/** If the driver has already called in through the app, their request is the one that is used. */
+/** If the driver has already called in through the app, their request is revised and used. */
 async function saveSickTime(
   write: Write,
   { driver, type, time, basis, pending }: SickPlan,
@@ -41,16 +41,17 @@ async function saveSickTime(
 export class SickCallsService {
   constructor(private readonly data: CompanyData) {}
 
-  async options(
-    caller: Caller,
-    shiftId: string,
-    { wentHomeAt }: SickCall,
-  ): Promise<SickCallOptions> {
+  async options(caller: Caller, shiftId: string, call: SickCall): Promise<SickCallOptions> {
     const view = this.data.view(caller);
     const shift = await loadScheduledShift(view, shiftId);
-    const { time, basis, slot, vacancy } = await planSickTime(view, shift, wentHomeAt);
+    const { time, wentHomeAt, basis, slot, vacancy } = await planSickTime(
+      view,
+      shift,
+      call.wentHomeAt,
+    );
     const absence = absenceOf({ ...time, driverUid: shift.driverUid }, view.company.timezone);
     const effect = {
+      wentHomeAt,
       hours: chargeFor(time, basis).hours,
       shiftsToCancel: shiftsTakenBy(absence, basis.shifts).length,
     };
@@ -65,10 +66,13 @@ export class SickCallsService {
   record(
     caller: Caller,
     shiftId: string,
-    { wentHomeAt, standInUid }: SickCall,
+    { driverUid, wentHomeAt, standInUid }: SickCall,
   ): Promise<SickCallResult> {
     return this.data.write(caller, async (write) => {
       const shift = await loadScheduledShift(write, shiftId);
+      if (driverUid && driverUid !== shift.driverUid) {
+        throw conflict('driver_changed', 'Someone else has taken over this shift in the meantime.');
+      }
       const plan = await planSickTime(write, shift, wentHomeAt);
       const request = await approveRequest(write, await saveSickTime(write, plan));
       if (!standInUid) return { request, cover: null };

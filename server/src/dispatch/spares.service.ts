@@ -59,7 +59,7 @@ export class SparesService {
     });
     return {
       shifts: stranded,
-      spares: sparesFor(stranded, { vehicles: usable, shiftsLostToTimeOff }, roster),
+      spares: sparesFor(stranded, { vehicles: usable, shiftsLostToTimeOff }, roster, view.now),
     };
   }
 
@@ -84,7 +84,7 @@ export class SparesService {
       });
       refuseIfAny(
         chosen.flatMap((shift) => {
-          const objection = objectionTo(spare, shift, roster);
+          const objection = objectionTo(spare, shift, roster, write.now);
           return objection
             ? [violation('spare_unfit', 'spareId', `${dayLabel(shift.date)}: ${objection}`)]
             : [];

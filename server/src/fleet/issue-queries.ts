@@ -20,7 +20,7 @@ export function asSeenBy({ member }: View, issue: Issue): Issue {
   return { ...issue, notes: [], history: issue.history.map((move) => ({ ...move, note: '' })) };
 }
 
-export function loadIssues(view: View, ...conditions: (SQL | undefined)[]): Promise<Issue[]> {
+function loadIssues(view: View, ...conditions: (SQL | undefined)[]): Promise<Issue[]> {
   return view.db
     .select()
     .from(issues)

@@ -52,7 +52,6 @@ export async function returnToService(
   reason?: string,
 ): Promise<Vehicle> {
   if (isUsable(vehicle)) return vehicle;
-  const returned = await setStatus(write, vehicle, 'active');
 
   const grounding = await loadGroundingIssues(write, vehicle.id);
   if (grounding.length > 0 && !reason) {
@@ -63,7 +62,7 @@ export async function returnToService(
 
   const planned = await loadUnfinishedShifts(write, eq(shifts.vehicleId, vehicle.id));
   tellDrivers(write, planned, `${unitLabel(vehicle)} is back in service`);
-  return returned;
+  return setStatus(write, vehicle, 'active');
 }
 
 /** Closing a repair takes no reason, so it cannot overrule another high-severity issue. */

@@ -38,9 +38,10 @@ export async function loadAbsences(
   range: DateRange,
   uids?: string[],
 ): Promise<Absence[]> {
-  const { driverUid, startDate, endDate, partialHours, partialStart, awayUntil, status } = requests;
+  const { driverUid, startDate, endDate, partialHours, partialStart, awayFrom, awayUntil, status } =
+    requests;
   const approved = await scope.db
-    .select({ driverUid, startDate, endDate, partialHours, partialStart, awayUntil })
+    .select({ driverUid, startDate, endDate, partialHours, partialStart, awayFrom, awayUntil })
     .from(requests)
     .where(
       inCompany(

@@ -1,10 +1,11 @@
+import type { Staffing } from '@dutylane/domain/schedule/coverage';
 import { rangeOver, widen } from '@dutylane/domain/calendar/dates';
 import { countAvailable, nextGap, vacancyIn } from '@dutylane/domain/dispatch/cover';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { type Absence, absenceOf } from '@dutylane/domain/time-off/absence';
 import { balanceChanges } from '@dutylane/domain/time-off/balance';
 import { shiftsTakenBy } from '@dutylane/domain/time-off/effect';
-import { outlookWith } from '@dutylane/domain/time-off/impact';
+import { outlookWith, unruledDaysWith } from '@dutylane/domain/time-off/impact';
 import type { TimeOffRequest } from '@dutylane/domain/time-off/request';
 import type { RequestReview, SlotImpact } from '@dutylane/domain/time-off/review';
 import { Injectable } from '@nestjs/common';
@@ -16,7 +17,7 @@ import { requests } from '../database/tables/time-off';
 import type { Caller } from '../http/access';
 import { loadRoster } from '../schedule/load-roster';
 import { loadShifts, startsIn } from '../schedule/shift-queries';
-import { loadCrews, loadSlots } from '../schedule/slot-queries';
+import { loadStaffing } from '../schedule/slot-queries';
 import { loadLedger, loadShiftsAround } from './load-basis';
 import { isLive, loadRequest, loadType, touches } from './request-queries';
 
@@ -36,17 +37,14 @@ async function loadShiftsAtStake(
   );
 }
 
-async function loadImpact(scope: Scope, absence: Absence, taken: Shift[]): Promise<SlotImpact[]> {
+async function loadImpact(
+  scope: Scope,
+  absence: Absence,
+  taken: Shift[],
+  schedule: Staffing,
+): Promise<SlotImpact[]> {
   const { now } = scope;
-  const { timezone } = scope.company;
-  // Around midnight, a lost shift can be part of a slot of the date before or after.
-  const range = widen(absence, 1);
-  const schedule = {
-    slots: await loadSlots(scope, range),
-    crews: await loadCrews(scope, range),
-    timezone,
-  };
-
+  const { timezone } = schedule;
   const outlook = outlookWith(absence, taken, schedule).map(({ slot, coverage, losesShift }) => {
     const gap = losesShift ? nextGap(coverage, now) : undefined;
     return { coverage, vacancy: gap && vacancyIn(gap, slot, now, timezone) };
@@ -91,9 +89,12 @@ export class ReviewService {
     const request = await loadRequest(view, id);
     const absence = absenceOf(request, view.company.timezone);
     const taken = shiftsTakenBy(absence, await loadShiftsAtStake(view, request, absence));
+    // Around midnight, a lost shift can be part of a slot of the date before or after.
+    const schedule = await loadStaffing(view, widen(absence, 1));
     return {
       balances: await loadBalances(view, request, absence),
-      coverage: await loadImpact(view, absence, taken),
+      coverage: await loadImpact(view, absence, taken, schedule),
+      unruledDays: unruledDaysWith(absence, taken, schedule),
       shiftsToCancel: request.status === 'pending' ? taken.length : 0,
       othersAway: await loadOthersAway(view, absence),
     };

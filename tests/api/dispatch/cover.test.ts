@@ -91,13 +91,13 @@ describe('assigning cover', () => {
     ]);
   });
 
-  it('passes on the absent driver’s vehicle, not that of a shift that barely reached the slot', async () => {
+  it('passes on the absent driver’s vehicle, not that of a shift that was cancelled by hand', async () => {
     const vehicle = await giveAnaAVehicle();
     await giveAnaTimeOff();
     const other = await addVehicle(admin, { unitNumber: '14' });
     const early = await addShift(admin, {
-      startTime: '02:00',
-      endTime: '06:30',
+      startTime: '05:00',
+      endTime: '15:00',
       vehicleId: other.id,
     });
     await admin.post(`/shifts/${early.id}/cancel`);

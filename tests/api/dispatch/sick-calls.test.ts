@@ -182,3 +182,13 @@ describe('a driver’s "I’m sick"', () => {
     expect(refusalOf(await callInSick(ben, await addShift(ana)))).toBe('403 not_allowed');
   });
 });
+
+it('refuses a sick call once a colleague has taken the shift over', async () => {
+  const shift = await addShift(ana);
+  await ana.post(`/shifts/${shift.id}/offer`);
+  await ben.post(`/shifts/${shift.id}/take`);
+
+  const answer = await recordSick(shift, { driverUid: ana.uid });
+
+  expect(answer).toMatchObject({ status: 409, body: { code: 'driver_changed' } });
+});

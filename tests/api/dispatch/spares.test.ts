@@ -108,3 +108,10 @@ describe('a swap', () => {
     expect(refusalOf(await swap([monday, tuesday]))).toBe('409 shifts_changed');
   });
 });
+
+it('offers a spare that has come free since the stranded shift began', async () => {
+  await addShift(admin, { vehicleId: spare.id, startTime: '04:00', endTime: '08:00' });
+  server.clock.set('2027-06-07T10:00:00-05:00');
+
+  expect((await options()).spares).toMatchObject([{ shiftIds: [monday.id, tuesday.id] }]);
+});

@@ -109,3 +109,12 @@ it('does not charge an approved request twice', async () => {
 
   expect(review.balances).toMatchObject([{ before: { usedHours: 0 }, after: { usedHours: 8 } }]);
 });
+
+it('counts the drivers left on a day that no rule covers', async () => {
+  await addShift(ana);
+  await addShift(admin);
+
+  const review = await reviewOf(await addRequest(ana));
+
+  expect(review.unruledDays).toEqual([{ date: '2027-06-07', drivers: 1 }]);
+});

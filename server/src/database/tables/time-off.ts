@@ -66,6 +66,7 @@ export const requests = pgTable(
     endDate: date().notNull(),
     partialHours: numeric({ mode: 'number' }),
     partialStart: text(),
+    awayFrom: instant(),
     awayUntil: instant(),
     hours: numeric({ mode: 'number' }).notNull(),
     chargedDates: date().array().notNull(),
