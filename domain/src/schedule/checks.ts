@@ -11,13 +11,14 @@ import { dutiesNear, type Duty, type Roster } from './roster';
 import { clockLabel } from './timing';
 
 export const MIN_SHIFT_HOURS = 1;
-export const MAX_SHIFT_HOURS = 14;
+const MAX_SHIFT_HOURS = 14;
 /** The most that a driver's shifts may add up to on one date, and the longest split shift. */
 const MAX_DAY_HOURS = 14;
 
 export function checkLength(span: Span): string | null {
   const minutes = minutesOf(span);
   if (minutes >= MIN_SHIFT_HOURS * 60 && minutes <= MAX_SHIFT_HOURS * 60) return null;
+  if (minutes === 24 * 60) return 'The start and the end are the same time.';
   return `A shift must last ${MIN_SHIFT_HOURS} to ${MAX_SHIFT_HOURS} hours. This one lasts ${roundedHours(minutes)}.`;
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { coverageOf, crewOf, healthOf, worstSlot } from './coverage';
-import { CHICAGO, shift, slot } from './schedule.fixtures';
+import { coverageOf, healthOf, worstSlot } from './coverage';
+import { CHICAGO, crewOf, shift, slot } from './schedule.fixtures';
 
 const coverage = (ruleFields, shifts) =>
   coverageOf(slot(ruleFields), shifts.map(shift).map(crewOf), CHICAGO);

@@ -1,19 +1,25 @@
+import { type Absence, keepsFrom } from '../time-off/absence';
 import type { Page } from '../api/page';
 import { type CalendarDate, type ClockTime, type DateRange, datesIn } from '../calendar/dates';
-import { overlaps, type Span, spanOfRecord } from '../calendar/span';
+import { overlaps, type Span } from '../calendar/span';
 import { localDate, localTime } from '../calendar/zone';
 import { groupBy } from '../lists/group-by';
 import { keptIn } from '../lists/kept-in';
 import { sumOf } from '../lists/sum-of';
 import type { Slot } from './slots';
-import { type ShiftTimes, timesOf } from './timing';
+import { type ShiftTimes, timesOf, type Timing } from './timing';
 
-/**
- * The drivers whose scheduled shifts have exactly these times. Nobody in it is on time off, because
- * approval cancels the shifts and the rulebook refuses new ones.
- */
+/** The drivers whose scheduled shifts have exactly these times. */
 export interface Crew extends Span {
   driverUids: string[];
+}
+
+/** All that coverage is worked out from. */
+export interface Staffing {
+  timezone: string;
+  slots: Slot[];
+  crews: Crew[];
+  absences: Absence[];
 }
 
 /** A stretch of a slot with fewer than the minimum on duty at once. */
@@ -42,10 +48,6 @@ export interface CoveragePage extends Page<SlotCoverage> {
 export interface SlotKey {
   ruleId: string;
   date: CalendarDate;
-}
-
-export function crewOf(shift: { driverUid: string; start: string; end: string }): Crew {
-  return { ...spanOfRecord(shift), driverUids: [shift.driverUid] };
 }
 
 function countDrivers(crews: Crew[]): number {
@@ -86,14 +88,19 @@ function stretchesBelowMinimum({ when, rule }: Slot, crews: Crew[]): Span[] {
   return stretches;
 }
 
-/** The crews that work during a span, and how many distinct drivers they have. */
+/** The crews that work during a slot, and how many distinct drivers they have. */
 interface Turnout {
   crews: Crew[];
   covered: number;
 }
 
-function turnoutDuring(span: Span, allCrews: Crew[]): Turnout {
-  const crews = allCrews.filter((crew) => overlaps(crew, span));
+/** A night shift may run into its driver's day off. They don't count for that day's slots. */
+function turnoutDuring(when: Timing, allCrews: Crew[], absences: Absence[]): Turnout {
+  const daysOff = absences.filter((absence) => !absence.hours && keepsFrom(absence, when));
+  const away = new Set(daysOff.map((absence) => absence.driverUid));
+  const crews = allCrews
+    .filter((crew) => overlaps(crew, when))
+    .map((crew) => ({ ...crew, driverUids: crew.driverUids.filter((uid) => !away.has(uid)) }));
   return { crews, covered: countDrivers(crews) };
 }
 
@@ -114,15 +121,25 @@ function coverageWith({ crews, covered }: Turnout, slot: Slot, timezone: string)
   };
 }
 
-export function coverageOf(slot: Slot, crews: Crew[], timezone: string): SlotCoverage {
-  return coverageWith(turnoutDuring(slot.when, crews), slot, timezone);
+export function coverageOf(
+  slot: Slot,
+  crews: Crew[],
+  timezone: string,
+  absences: Absence[] = [],
+): SlotCoverage {
+  return coverageWith(turnoutDuring(slot.when, crews, absences), slot, timezone);
 }
 
 /** Like `coverageOf` for each slot, but slots that share a timing have their drivers counted once. */
-export function coverageOfAll(slots: Slot[], crews: Crew[], timezone: string): SlotCoverage[] {
+export function coverageOfAll(
+  slots: Slot[],
+  crews: Crew[],
+  timezone: string,
+  absences: Absence[],
+): SlotCoverage[] {
   const turnouts = new Map<Span, Turnout>();
   return slots.map((slot) => {
-    const turnout = keptIn(turnouts, slot.when, () => turnoutDuring(slot.when, crews));
+    const turnout = keptIn(turnouts, slot.when, () => turnoutDuring(slot.when, crews, absences));
     return coverageWith(turnout, slot, timezone);
   });
 }

@@ -4,6 +4,7 @@ import { isSameSpan } from '../calendar/span';
 import * as checks from './checks';
 import { type Duty, dutyOfShift, type Roster } from './roster';
 import type { Shift } from './shift';
+import { addsToAWeek } from './timing';
 
 export type ShiftRuleCode =
   | 'shift_length'
@@ -20,7 +21,7 @@ export type ShiftRuleCode =
 export type ShiftViolation = Violation<ShiftRuleCode>;
 
 /** The parts of a shift that an edit can change. */
-type Aspect = 'date' | 'time' | 'seat' | 'driver' | 'vehicle';
+type Aspect = 'date' | 'time' | 'hours' | 'seat' | 'driver' | 'vehicle';
 
 interface ShiftRule {
   code: ShiftRuleCode;
@@ -38,10 +39,10 @@ const RULEBOOK: ShiftRule[] = [
   { code: 'time_off',            field: 'date',      overridable: false, dependsOn: ['driver', 'time'],  check: checks.checkTimeOff },
   { code: 'unavailable_day',     field: 'date',      overridable: true,  dependsOn: ['driver', 'date'],  check: checks.checkAvailability },
   { code: 'overlap',             field: 'startTime', overridable: false, dependsOn: ['driver', 'time'],  check: checks.checkOverlap },
-  { code: 'weekly_hours',        field: 'endTime',   overridable: true,  dependsOn: ['driver', 'time'],  check: checks.checkWeeklyHours },
+  { code: 'weekly_hours',        field: 'endTime',   overridable: true,  dependsOn: ['driver', 'hours'], check: checks.checkWeeklyHours },
   { code: 'rest',                field: 'startTime', overridable: true,  dependsOn: ['driver', 'time'],  check: checks.checkRest },
   { code: 'max_drivers',         field: 'date',      overridable: true,  dependsOn: ['driver', 'seat'],  check: checks.checkMaxDrivers },
-  { code: 'vehicle_unavailable', field: 'vehicleId', overridable: false, dependsOn: ['vehicle'],         check: checks.checkVehicleUsable },
+  { code: 'vehicle_unavailable', field: 'vehicleId', overridable: false, dependsOn: ['vehicle', 'date'], check: checks.checkVehicleUsable },
   { code: 'vehicle_in_use',      field: 'vehicleId', overridable: true,  dependsOn: ['vehicle', 'time'], check: checks.checkVehicleFree },
 ];
 
@@ -71,6 +72,7 @@ export function checkEdit(shift: Shift, after: Duty, roster: Roster): ShiftViola
   const changed: Record<Aspect, boolean> = {
     date: before.when.date !== after.when.date,
     time: !isSameSpan(before.when, after.when),
+    hours: addsToAWeek(before.when, after.when),
     seat: roster.seatOf(before) !== roster.seatOf(after),
     driver: before.driverUid !== after.driverUid,
     vehicle: before.vehicleId !== after.vehicleId,

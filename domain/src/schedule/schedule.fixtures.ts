@@ -1,4 +1,5 @@
 /** Valid records, so that a test states only what matters to it. June 7, 2027 is a Monday. */
+import { spanOfRecord } from '../calendar/span';
 import { Roster } from './roster';
 import { slotsIn } from './slots';
 import { timesOf, timingOf } from './timing';
@@ -89,3 +90,5 @@ export function rosterWith({ rules = [], ...facts } = {}) {
 }
 
 export const codesOf = (violations) => violations.map((violation) => violation.code);
+
+export const crewOf = (shift) => ({ ...spanOfRecord(shift), driverUids: [shift.driverUid] });

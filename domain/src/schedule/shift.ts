@@ -1,3 +1,5 @@
+import type { Page } from '../api/page';
+import type { DateRange } from '../calendar/dates';
 import * as yup from 'yup';
 import * as field from '../api/fields';
 import { dateRangeSchema } from '../api/queries';
@@ -35,6 +37,9 @@ export interface Shift extends ShiftTimes {
   offered: boolean;
   version: number;
 }
+
+/** A member's own shifts, and the dates that the list is complete for. */
+export interface OwnShifts extends Page<Shift>, DateRange {}
 
 export function hasStarted(shift: Pick<Shift, 'start'>, now: Date): boolean {
   return new Date(shift.start) <= now;

@@ -14,7 +14,7 @@ export function isInForce(rule: Pick<Rule, 'validFrom' | 'validTo'>, date: Calen
   return rule.validFrom <= date && (rule.validTo === null || date <= rule.validTo);
 }
 
-export function runsOn(rule: Rule, date: CalendarDate, holidays: readonly CalendarDate[]): boolean {
+function runsOn(rule: Rule, date: CalendarDate, holidays: readonly CalendarDate[]): boolean {
   return (
     isInForce(rule, date) &&
     rule.weekdays.includes(weekdayOf(date)) &&

@@ -50,6 +50,13 @@ export function timingOf(times: ShiftTimes, timezone: string): Timing {
   return timingOfSpan(spanOfTimes(times, timezone), timezone);
 }
 
+/** Whether the change gives any week more minutes than it had. */
+export function addsToAWeek(before: Timing, after: Timing): boolean {
+  const minutesBefore = (monday: CalendarDate): number =>
+    before.weeks.find((share) => share.monday === monday)?.minutes ?? 0;
+  return after.weeks.some(({ monday, minutes }) => minutes > minutesBefore(monday));
+}
+
 export function timesOf({ date, startTime, endTime }: ShiftTimes): ShiftTimes {
   return { date, startTime, endTime };
 }

@@ -10,7 +10,7 @@ import {
   Query,
 } from '@nestjs/common';
 import type { Request } from 'express';
-import type { Schema } from 'yup';
+import type { Schema, SchemaDescription, SchemaObjectDescription } from 'yup';
 import { invalid, invalidField, notFound, type Refusal } from './refusal';
 
 function notJson(): Refusal {
@@ -25,16 +25,29 @@ export function checked<Value>(schema: Schema<Value>, input: unknown = {}): Valu
   return result.value;
 }
 
+/** Many clients send null for an optional field that they leave unset. */
+function withoutUnsetFields(body: unknown, schema: Schema<unknown>): unknown {
+  if (body?.constructor !== Object || !Object.values(body).includes(null)) return body;
+  const { fields } = schema.describe() as SchemaObjectDescription;
+  const takesNull = (key: string): boolean =>
+    (fields[key] as SchemaDescription | undefined)?.nullable === true;
+  return Object.fromEntries(
+    Object.entries(body).filter(([key, value]) => value !== null || takesNull(key)),
+  );
+}
+
 /** A body that no parser took must not pass for an empty one: an edit would seem to have worked. */
-function bodyOf(context: ExecutionContext): unknown {
+function bodyOf(context: ExecutionContext, schema: Schema<unknown>): unknown {
   const request = context.switchToHttp().getRequest<Request>();
   const hasContent = Number(request.get('content-length')) > 0 || request.get('transfer-encoding');
   if (hasContent && request.body === undefined) throw notJson();
-  return request.body;
+  return request.method === 'POST' ? withoutUnsetFields(request.body, schema) : request.body;
 }
 
 export function ValidBody(schema: Schema<unknown>): ParameterDecorator {
-  const Body = createParamDecorator((_data: unknown, context) => checked(schema, bodyOf(context)));
+  const Body = createParamDecorator((_data: unknown, context) =>
+    checked(schema, bodyOf(context, schema)),
+  );
   return Body();
 }
 

@@ -2,6 +2,7 @@ import type { Page } from '@dutylane/domain/api/page';
 import {
   type NewShift,
   newShiftSchema,
+  type OwnShifts,
   type Shift,
   type ShiftEdit,
   shiftEditSchema,
@@ -13,11 +14,11 @@ import { Allow, type Caller, Sender } from '../http/access';
 import { Action, Id, ValidBody, ValidQuery } from '../http/input';
 import { ShiftsService } from './shifts.service';
 
-@Controller('shifts')
+@Controller()
 export class ShiftsController {
   constructor(private readonly shifts: ShiftsService) {}
 
-  @Get()
+  @Get('shifts')
   @Allow('company.use')
   list(
     @Sender() caller: Caller,
@@ -26,19 +27,25 @@ export class ShiftsController {
     return this.shifts.list(caller, query);
   }
 
-  @Get(':id')
+  @Get('me/shifts')
+  @Allow('company.use')
+  listOwn(@Sender() caller: Caller): Promise<OwnShifts> {
+    return this.shifts.listOwn(caller);
+  }
+
+  @Get('shifts/:id')
   @Allow('company.use')
   find(@Sender() caller: Caller, @Id() id: string): Promise<Shift> {
     return this.shifts.find(caller, id);
   }
 
-  @Post()
+  @Post('shifts')
   @Allow('company.use')
   add(@Sender() caller: Caller, @ValidBody(newShiftSchema) shift: NewShift): Promise<Shift> {
     return this.shifts.add(caller, shift);
   }
 
-  @Patch(':id')
+  @Patch('shifts/:id')
   @Allow('company.use')
   edit(
     @Sender() caller: Caller,
@@ -48,7 +55,7 @@ export class ShiftsController {
     return this.shifts.edit(caller, id, edit);
   }
 
-  @Action(':id/cancel')
+  @Action('shifts/:id/cancel')
   @Allow('company.use')
   cancel(@Sender() caller: Caller, @Id() id: string): Promise<Shift> {
     return this.shifts.cancel(caller, id);

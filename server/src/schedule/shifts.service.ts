@@ -1,3 +1,5 @@
+import { addDays, mondayOf, weekOf } from '@dutylane/domain/calendar/dates';
+import { GENERATED_DAYS } from '@dutylane/domain/schedule/rule';
 import { type Page, wholeList } from '@dutylane/domain/api/page';
 import { isSameSpan, spanOfRecord } from '@dutylane/domain/calendar/span';
 import { type Duty, dutyOfShift } from '@dutylane/domain/schedule/roster';
@@ -6,6 +8,7 @@ import {
   mayChangeShift,
   mayChangeVehicle,
   type NewShift,
+  type OwnShifts,
   type Shift,
   type ShiftEdit,
   type ShiftQuery,
@@ -61,6 +64,16 @@ export class ShiftsService {
     return wholeList(
       await loadShifts(this.data.view(caller), startsIn(query), ofDriver, isVisible),
     );
+  }
+
+  /** From the Sunday night before this week to the end of the last week that Generate reaches. */
+  async listOwn(caller: Caller): Promise<OwnShifts> {
+    const { today } = this.data.view(caller);
+    const range = {
+      from: addDays(mondayOf(today), -1),
+      to: weekOf(addDays(today, GENERATED_DAYS)).to,
+    };
+    return { ...range, ...(await this.list(caller, { ...range, driverUid: caller.member.uid })) };
   }
 
   find(caller: Caller, id: string): Promise<Shift> {

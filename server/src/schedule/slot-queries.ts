@@ -1,3 +1,4 @@
+import { loadAbsences } from '../time-off/request-queries';
 import { wholeList } from '@dutylane/domain/api/page';
 import { type DateRange, widen } from '@dutylane/domain/calendar/dates';
 import { spanOfRecord } from '@dutylane/domain/calendar/span';
@@ -6,6 +7,7 @@ import {
   type CoveragePage,
   type Crew,
   driversByDate,
+  type Staffing,
 } from '@dutylane/domain/schedule/coverage';
 import type { Rule } from '@dutylane/domain/schedule/rule';
 import { type Slot, slotsIn } from '@dutylane/domain/schedule/slots';
@@ -60,7 +62,7 @@ export async function loadSlots(
 }
 
 /** Night shifts reach into a slot from the dates on either side of it. */
-export async function loadCrews(scope: Scope, range: DateRange): Promise<Crew[]> {
+async function loadCrews(scope: Scope, range: DateRange): Promise<Crew[]> {
   const rows = await scope.db
     .select({
       start: shifts.start,
@@ -73,12 +75,19 @@ export async function loadCrews(scope: Scope, range: DateRange): Promise<Crew[]>
   return rows.map((row) => ({ ...spanOfRecord(row), driverUids: row.driverUids }));
 }
 
-export async function loadCoverage(scope: Scope, range: DateRange): Promise<CoveragePage> {
-  const { timezone } = scope.company;
-  const slots = await loadSlots(scope, range);
-  const crews = await loadCrews(scope, range);
+export async function loadStaffing(scope: Scope, range: DateRange): Promise<Staffing> {
   return {
-    ...wholeList(coverageOfAll(slots, crews, timezone)),
+    timezone: scope.company.timezone,
+    slots: await loadSlots(scope, range),
+    crews: await loadCrews(scope, range),
+    absences: await loadAbsences(scope, range),
+  };
+}
+
+export async function loadCoverage(scope: Scope, range: DateRange): Promise<CoveragePage> {
+  const { slots, crews, timezone, absences } = await loadStaffing(scope, range);
+  return {
+    ...wholeList(coverageOfAll(slots, crews, timezone, absences)),
     driversByDate: driversByDate(range, crews, timezone),
   };
 }

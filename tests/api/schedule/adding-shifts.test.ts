@@ -202,3 +202,9 @@ describe('6 more hours for a driver at 56 of 60', () => {
     expect(shift).toMatchObject({ override: ['weekly_hours'], overriddenBy: admin.uid });
   });
 });
+
+it('takes null for an optional field as leaving it unset', async () => {
+  const shift = await addShift(ana, { id: null, driverUid: null, override: null });
+
+  expect(shift.driverUid).toBe(ana.uid);
+});

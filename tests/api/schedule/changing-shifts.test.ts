@@ -3,6 +3,7 @@ import { serverForThisFile } from '../../support/file-server';
 import { newAdmin, newColleague } from '../../support/people';
 import {
   addGeneratedWeek,
+  addIssue,
   addRule,
   addShift,
   addVehicle,
@@ -142,4 +143,23 @@ describe('a fleet manager', () => {
 
     expect(refusalOf(await edit(fleet, shift, { vehicleId }))).toBe('403 not_allowed');
   });
+});
+
+it('lets a driver who is over the weekly limit shorten a shift', async () => {
+  const shift = await addShift(ana);
+  await admin.patch(`/members/${ana.uid}`, { maxHoursPerWeek: 4 });
+
+  expect(await ana.patch(`/shifts/${shift.id}`, { endTime: '12:00' })).toMatchObject({
+    endTime: '12:00',
+  });
+});
+
+it('refuses to carry a grounded vehicle to another date', async () => {
+  const { id: vehicleId } = await addVehicle(admin);
+  const shift = await addShift(ana, { vehicleId });
+  await addIssue(ana, { vehicleId, severity: 'high' });
+
+  const answer = await ana.send('PATCH', `/shifts/${shift.id}`, { date: '2027-06-28' });
+
+  expect(violationCodes(answer)).toEqual(['vehicle_unavailable']);
 });

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { serverForThisFile } from '../../support/file-server';
 import { newAdmin, newColleague } from '../../support/people';
 import {
+  addApprovedTimeOff,
   addRule,
   addShift,
   coverageOn,
@@ -102,4 +103,14 @@ describe('coverage', () => {
 
     expect(await coverageOn(ana)).toMatchObject([{ covered: 0, short: true }]);
   });
+});
+
+it('does not count a night shift that runs into its driver’s day off as covering that day', async () => {
+  await addRule(admin, { minDrivers: 1 });
+  await addShift(ana, { startTime: '22:00', endTime: '06:30' });
+  await addApprovedTimeOff(admin, { driverUid: ana.uid, startDate: '2027-06-08' });
+
+  const slots = await itemsOf(admin, '/coverage?from=2027-06-08&to=2027-06-08');
+
+  expect(slots).toMatchObject([{ covered: 0, short: true }]);
 });
