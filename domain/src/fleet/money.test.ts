@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { MAX_AMOUNT_CENTS } from './expense';
-import { moneyLabel, parseCents, plainAmount } from './money';
+import { currencyMeantBy, moneyLabel, parseCents, plainAmount } from './money';
 
 const anyAmount = fc.integer({ min: 1, max: MAX_AMOUNT_CENTS });
 
@@ -27,9 +27,12 @@ describe('parseCents', () => {
     expect(parseCents(typed)).toBeNull();
   });
 
-  it.each(['', 'abc', '-5.00', '1,23,4', '61.4049', '1.2345E+01'])('cannot read "%s"', (typed) => {
-    expect(parseCents(typed)).toBeNull();
-  });
+  it.each(['', 'abc', '40 gal', '-5.00', '1,23,4', '61.4049', '1.2345E+01'])(
+    'cannot read "%s"',
+    (typed) => {
+      expect(parseCents(typed)).toBeNull();
+    },
+  );
 
   it.each(['en-US', 'de-DE', 'fr-FR', 'de-CH'])('reads any amount as %s writes it', (locale) => {
     const written = (cents) => (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 });
@@ -50,4 +53,12 @@ it('writes a plain amount that reads back as the same cents', () => {
 
 it('labels an amount with its currency', () => {
   expect(moneyLabel(231040, 'USD')).toBe('$2,310.40');
+});
+
+it.each([
+  ['$', 'CAD', 'CAD'],
+  ['$', 'EUR', 'USD'],
+  ['cad', 'USD', 'CAD'],
+])('takes %s in a company that uses %s to mean %s', (mark, own, meant) => {
+  expect(currencyMeantBy(mark, own)).toBe(meant);
 });

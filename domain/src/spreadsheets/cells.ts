@@ -3,10 +3,13 @@ import type { Schema } from 'yup';
 import { validate } from '../api/validate';
 import type { CalendarDate } from '../calendar/dates';
 import { amountCents } from '../fleet/expense';
-import { parseCents } from '../fleet/money';
+import { currencyMarkIn, parseCents } from '../fleet/money';
 import { type DateOrder, parseDate } from './typed-date';
 
 const MAX_QUOTED_LENGTH = 40;
+
+/** What people type where they have no value. */
+export const PLACEHOLDER = /^(#?n\/?a|none|null|unknown|tbd|[-–—?]+)$/i;
 
 /** What a reader gives in place of a value. */
 export class Unreadable {
@@ -48,6 +51,11 @@ export function inPlainDigits<Value>(read: CellReader<Value>): CellReader<Value>
   return (text, dateOrder) => read(text.normalize('NFKC'), dateOrder);
 }
 
+/** For a field whose form would take "N/A" as a value. */
+export function unlessPlaceholder<Value>(read: CellReader<Value>): CellReader<Value | undefined> {
+  return (text, dateOrder) => (PLACEHOLDER.test(text) ? undefined : read(text, dateOrder));
+}
+
 /** Reads any of the words listed for a value. The first word of each is the one that is suggested. */
 export function choiceCell<Value extends string>(
   words: Record<Value, string[]>,
@@ -73,8 +81,8 @@ export const dateCell: CellReader<CalendarDate> = (text, order) => {
 const NEGATIVE = /^\D{0,4}[-−(]\D{0,4}\d|\d ?(-|CR)$/i;
 const THOUSANDS_OR_DECIMALS = /^\D*\d{1,3}[.,]\d{3}\D*$/;
 
-export const amountCell: CellReader<number> = (text) => {
-  const cents = parseCents(text.normalize('NFKC'));
+function centsIn(text: string): number | Unreadable {
+  const cents = parseCents(text);
   if (cents !== null) return checkedBy(amountCents, cents);
   if (NEGATIVE.test(text)) {
     return new Unreadable(`${quoted(text)} is a refund. An expense must be more than 0.`);
@@ -84,4 +92,15 @@ export const amountCell: CellReader<number> = (text) => {
       ? `${quoted(text)} could be thousands or decimals. Write it with two decimals.`
       : `${quoted(text)} is not an amount. Write it like 48.70 or 2,310.40.`,
   );
-};
+}
+
+export interface Amount {
+  cents: number;
+  /** The sign or code that it was written with, or empty. */
+  currencyMark: string;
+}
+
+export const amountCell = inPlainDigits<Amount>((text) => {
+  const cents = centsIn(text);
+  return cents instanceof Unreadable ? cents : { cents, currencyMark: currencyMarkIn(text) };
+});

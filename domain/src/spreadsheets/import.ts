@@ -46,8 +46,8 @@ export interface ColumnMatch {
   field: string;
   label: string;
   column: number;
-  /** The column's first value, or empty. */
-  example: string;
+  /** The column's first value, or empty. Only a preview has it. */
+  example?: string;
 }
 
 /** Something that the file leaves open. No row is read until it is answered. */
@@ -74,4 +74,6 @@ export interface ImportReport {
   unchanged: number;
   leftOut: number;
   problems: ImportProblem[];
+  /** What to know about the rows that are imported. */
+  warnings: string[];
 }

@@ -1,6 +1,6 @@
 /** Works out how a file's columns are to be read, and what must be asked first. */
 import { type Violation, violation } from '../api/problem';
-import { dateCell, quoted } from './cells';
+import { quoted } from './cells';
 import { type FieldFormat, fieldsOf, type FileFormat } from './format';
 import { matchColumns, type SheetRow } from './header';
 import {
@@ -13,6 +13,7 @@ import {
 import { type DateOrder, orderEvidenceIn } from './typed-date';
 
 export interface Sheet {
+  separator: string;
   header: SheetRow;
   /** The rows below the header. */
   rows: SheetRow[];
@@ -28,6 +29,7 @@ export interface MatchedColumn extends FieldFormat {
 }
 
 export interface Layout {
+  separator: string;
   header: SheetRow;
   headings: string[];
   /** Every field, whether or not it has a column. */
@@ -63,11 +65,11 @@ function askDateOrder({ heading, dateOrder, ambiguousDate }: MatchedColumn): Imp
 
 export function layoutOf<Values>(
   format: FileFormat<Values>,
-  { header, rows }: Sheet,
+  { separator, header, rows }: Sheet,
   options: ImportOptions,
 ): Layout {
   const headings = header.cells.map((heading, index) => heading || `Column ${index + 1}`);
-  const matched = matchColumns(format, header.cells, parseColumnChoices(options.columns));
+  const matched = matchColumns(format, header.cells, parseColumnChoices(options.columns), rows);
 
   const matches: ColumnMatch[] = [];
   const columns: MatchedColumn[] = [];
@@ -79,7 +81,7 @@ export function layoutOf<Values>(
     matches.push({ field, label: fieldFormat.label, column, example: texts.find(Boolean) ?? '' });
     if (!heading) continue;
 
-    const { ambiguous, proven } = orderEvidenceIn(fieldFormat.read === dateCell ? texts : []);
+    const { ambiguous, proven } = orderEvidenceIn(fieldFormat.holds === 'dates' ? texts : []);
     const dateOrder = options.dateOrder ?? proven;
     columns.push({ ...fieldFormat, field, index, heading, dateOrder, ambiguousDate: ambiguous });
   }
@@ -88,5 +90,5 @@ export function layoutOf<Values>(
   // One answer serves every date column, so it is asked once.
   const dateQuestion = columns.flatMap(askDateOrder).slice(0, 1);
   const questions = [...format.questions(has, options), ...dateQuestion];
-  return { header, headings, matches, columns, questions };
+  return { separator, header, headings, matches, columns, questions };
 }

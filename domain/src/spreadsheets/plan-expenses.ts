@@ -3,8 +3,10 @@ import { unitLabel, type Vehicle } from '../fleet/vehicle';
 import { groupBy } from '../lists/group-by';
 import type { Work } from '../planner/work';
 import { looseKey, quoted } from './cells';
+import { objectionToCurrency, otherCurrencyWarning, soleOtherCurrency } from './currencies';
 import type { ExpenseValues } from './expense-file';
 import type { ImportOptions } from './import';
+import { type Digest, importKeyOf, rowKeyIn, transactionKeyIn } from './import-key';
 import type { Objection, Plan } from './plan';
 import type { ReadRow } from './read-rows';
 import { Units } from './units';
@@ -29,16 +31,20 @@ export interface Books {
   expenses: Purchase[];
 }
 
-function candidateOf(values: ExpenseValues, vehicle: Vehicle, options: ImportOptions): Candidate {
-  const { date, amount, category, vendor = '', reference } = values;
-  const said = [date, vehicle.unitNumber, amount, category, vendor, reference];
+function candidateOf(
+  row: ReadRow<ExpenseValues>,
+  vehicle: Vehicle,
+  options: ImportOptions,
+  digest: Digest,
+): Candidate {
+  const { date, amount, category, vendor = '', reference } = row.values;
   return {
     vehicleId: vehicle.id,
     date,
     category: category ?? options.category ?? 'other',
-    amountCents: amount,
+    amountCents: amount.cents,
     vendor,
-    importKey: looseKey(said.join('|')),
+    importKey: importKeyOf(row, vehicle, digest),
     hasReference: Boolean(reference),
   };
 }
@@ -65,7 +71,12 @@ function* withoutStored(candidates: Candidate[], { fleet, expenses }: Books): Wo
   const contentOf = ({ date, vehicleId, amountCents, category, vendor }: Purchase): string =>
     [date, units.get(vehicleId), amountCents, category, looseKey(vendor)].join('|');
 
-  yield* pairOff(candidates, expenses, (purchase) => purchase.importKey);
+  yield* pairOff(candidates, expenses, ({ importKey }) => rowKeyIn(importKey));
+  yield* pairOff(
+    [...fresh].filter((row) => row.hasReference),
+    [...unclaimed],
+    ({ importKey }) => transactionKeyIn(importKey),
+  );
   // A transaction number that was never imported is a new purchase, unless someone typed it in.
   yield* pairOff(
     [...fresh].filter((row) => row.hasReference),
@@ -95,26 +106,32 @@ export function* planExpenses(
   rows: ReadRow<ExpenseValues>[],
   books: Books,
   options: ImportOptions,
+  digest: Digest,
 ): Work<ExpensePlan> {
   const units = new Units(books.fleet);
   const chosenVehicle = books.fleet.find((vehicle) => vehicle.id === options.vehicleId);
+  const otherCurrency = soleOtherCurrency(rows, books.currency);
 
   const candidates: Candidate[] = [];
   const objections: Objection[] = [];
-  for (const { row, values } of rows) {
-    const { unitNumber = '', currency = books.currency } = values;
+  for (const read of rows) {
+    const { unitNumber = '' } = read.values;
     const vehicle = unitNumber ? vehicleNamed(unitNumber, units) : chosenVehicle;
+    const wrongCurrency = objectionToCurrency(read, books.currency, otherCurrency);
     if (!vehicle) {
-      objections.push({ row, field: 'unitNumber', message: unknownUnit(unitNumber, units) });
-    } else if (currency !== books.currency) {
-      const message = `${quoted(currency)} is not the company’s currency, ${books.currency}.`;
-      objections.push({ row, field: 'currency', message });
+      const message = unknownUnit(unitNumber, units);
+      objections.push({ row: read.row, field: 'unitNumber', message });
+    } else if (wrongCurrency) {
+      objections.push(wrongCurrency);
     } else {
-      candidates.push(candidateOf(values, vehicle, options));
+      candidates.push(candidateOf(read, vehicle, options, digest));
     }
     yield;
   }
 
   const toAdd = yield* withoutStored(candidates, books);
-  return { toAdd, toUpdate: [], unchanged: candidates.length - toAdd.length, objections };
+  const unchanged = candidates.length - toAdd.length;
+  const warnings =
+    otherCurrency && toAdd.length > 0 ? [otherCurrencyWarning(otherCurrency, books.currency)] : [];
+  return { toAdd, toUpdate: [], unchanged, objections, warnings };
 }

@@ -14,12 +14,35 @@ type Details = Omit<ImportedVehicle, 'unitNumber' | 'status'>;
 
 const makeModelSchema = newVehicleSchema.pick(['makeModel']);
 
-function makeModelOf({ makeModel, make, model }: VehicleValues, stored = ''): string | undefined {
-  if (make && model) return `${make} ${model}`;
-  if (makeModel) return makeModel;
-  // "Transit" beside an empty make must not erase the "Ford" of "Ford Transit".
+/**
+ * Make and model are stored as one text, and a row with only one of them must not erase the other.
+ * Undefined if there is no telling which part of the stored text to keep.
+ */
+function withHalf({ make, model }: VehicleValues, stored: string): string | undefined {
   const half = make ?? model;
-  return half && stored.toLowerCase().includes(half.toLowerCase()) ? stored : half;
+  if (!half) return undefined;
+  if (looseKey(stored).includes(looseKey(half))) return stored;
+  if (looseKey(half).includes(looseKey(stored))) return half;
+  if (!model) return undefined;
+
+  // "Transit 350" makes "Ford Transit 350" of "Ford Transit".
+  const [firstWord] = looseKey(model).split(' ');
+  const storedWords = stored.split(' ');
+  const modelStart = storedWords.findIndex((word) => looseKey(word) === firstWord);
+  return modelStart < 0 ? undefined : [...storedWords.slice(0, modelStart), model].join(' ');
+}
+
+function makeModelOf(values: VehicleValues, stored = ''): string | undefined {
+  const { makeModel, make, model } = values;
+  return make && model ? `${make} ${model}` : (makeModel ?? withHalf(values, stored));
+}
+
+function faultOfMakeModel({ make, model }: VehicleValues, { makeModel }: Details): string | null {
+  if (!make && !model) return null;
+  if (!makeModel) return 'The vehicle has another make or model. To change it, give both.';
+  return validate(makeModelSchema, { makeModel }).valid
+    ? null
+    : 'Make and model are too long together.';
 }
 
 function detailsOf(values: VehicleValues, stored?: Vehicle): Details {
@@ -58,10 +81,6 @@ function doubtAboutNew(values: VehicleValues, units: Units): string | null {
   return null;
 }
 
-function repeatKey(values: VehicleValues): string {
-  return values.status === 'retired' ? JSON.stringify(values) : looseKey(values.unitNumber);
-}
-
 export function planVehicles(rows: ReadRow<VehicleValues>[], fleet: Vehicle[]): VehiclePlan {
   const plan: VehiclePlan = emptyPlan();
   const units = new Units(fleet);
@@ -70,22 +89,26 @@ export function planVehicles(rows: ReadRow<VehicleValues>[], fleet: Vehicle[]): 
   for (const { row, values } of rows) {
     const stored = storedVehicle(values, units);
     const details = detailsOf(values, stored);
-    const firstRow = firstRows.get(repeatKey(values));
+    const unit = (stored ?? values).unitNumber.toLowerCase();
+    // Any number of retired vehicles can have had one unit number.
+    const isRetired = values.status === 'retired';
+    const firstRow = isRetired ? undefined : firstRows.get(unit);
     const doubt = stored ? null : doubtAboutNew(values, units);
+    const makeModelFault = faultOfMakeModel(values, details);
 
     if (firstRow) {
       const message = `${unitLabel(values)} is repeated. It is taken from row ${firstRow}.`;
       plan.objections.push({ row, field: 'unitNumber', message });
     } else if (doubt) {
       plan.objections.push({ row, field: 'unitNumber', message: doubt });
-    } else if (values.make && values.model && !validate(makeModelSchema, details).valid) {
+    } else if (makeModelFault) {
       plan.objections.push({
         row,
-        field: 'model',
-        message: 'Make and model are too long together.',
+        field: values.model ? 'model' : 'make',
+        message: makeModelFault,
       });
     } else {
-      firstRows.set(repeatKey(values), row);
+      if (!isRetired) firstRows.set(unit, row);
       if (stored) planUpdate(plan, stored, details);
       else plan.toAdd.push({ ...details, unitNumber: values.unitNumber, status: values.status });
     }

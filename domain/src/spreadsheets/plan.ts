@@ -12,10 +12,11 @@ export interface Plan<New, Stored> {
   toUpdate: Stored[];
   unchanged: number;
   objections: Objection[];
+  warnings: string[];
 }
 
 export function emptyPlan<New, Stored>(): Plan<New, Stored> {
-  return { toAdd: [], toUpdate: [], unchanged: 0, objections: [] };
+  return { toAdd: [], toUpdate: [], unchanged: 0, objections: [], warnings: [] };
 }
 
 /** Reading a file evens out accents and no-break spaces, and that alone is no change. */

@@ -1,30 +1,15 @@
-import { quoted, Unreadable } from './cells';
+import { PLACEHOLDER, Unreadable } from './cells';
 import type { SheetRow } from './header';
 import type { ImportProblem } from './import';
 import type { Layout, MatchedColumn } from './layout';
+import { faultOfRow } from './row-faults';
 
 /** A row whose every cell could be read. An empty cell gives no value at all. */
 export interface ReadRow<Values> {
   row: number;
   values: Values;
-}
-
-const PLACEHOLDER = /^(n\/?a|none|null|unknown|tbd|[-–—?]+)$/i;
-const TOTALS_LABEL = /^(grand |sub-?)?totals?( (vehicles|units|members|drivers))?[:\s\d]*$/i;
-
-/** Why a row is not a record at all, if it isn't. */
-function faultOfRow(cells: string[], { header, columns }: Layout): string | null {
-  const extra = cells.slice(header.cells.length).find(Boolean);
-  if (extra) {
-    return `${quoted(extra)} is past the last column. Put quotes around a value that holds the separator.`;
-  }
-  if (columns.every(({ index }) => cells[index] && cells[index] === header.cells[index])) {
-    return 'This row repeats the headings.';
-  }
-  if (columns.some(({ index, required }) => required && TOTALS_LABEL.test(cells[index] ?? ''))) {
-    return 'This row holds totals.';
-  }
-  return null;
+  /** The filled cells outside the required columns, whether or not they became values. */
+  otherCells: string[];
 }
 
 function readCell(text: string, column: MatchedColumn): unknown {
@@ -49,9 +34,11 @@ export class RowReader<Values> {
   readonly rows: ReadRow<Values>[] = [];
   readonly problems: ImportProblem[] = [];
   private readonly readers;
+  private readonly requiredIndexes;
 
   constructor(private readonly layout: Layout) {
     this.readers = layout.columns.map((column) => ({ column, read: rememberingReader(column) }));
+    this.requiredIndexes = layout.columns.filter((each) => each.required).map((each) => each.index);
   }
 
   add({ row, cells }: SheetRow): void {
@@ -72,7 +59,8 @@ export class RowReader<Values> {
       }
     }
 
+    const otherCells = cells.filter((text, index) => text && !this.requiredIndexes.includes(index));
     if (problems.length > 0) this.problems.push(...problems);
-    else this.rows.push({ row, values: values as Values });
+    else this.rows.push({ row, values: values as Values, otherCells });
   }
 }

@@ -23,5 +23,12 @@ export function reportOf(
     unchanged: plan.unchanged,
     leftOut: new Set(problems.map((problem) => problem.row)).size,
     problems,
+    warnings: plan.warnings,
   };
+}
+
+/** A real import's answer is kept for replays, where a phone number would outlive its account. */
+export function withoutExamples(report: ImportReport): ImportReport {
+  const matches = report.matches.map(({ field, label, column }) => ({ field, label, column }));
+  return { ...report, matches };
 }

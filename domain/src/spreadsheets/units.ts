@@ -28,7 +28,12 @@ export class Units {
     return this.byUnitWithoutZeros.get(unitNumber)?.[0];
   }
 
+  /** Spacing counts only where it tells two vehicles apart. */
   private all(unitNumber: string): Vehicle[] {
-    return this.byUnit.get(looseKey(unitNumber)) ?? [];
+    const alike = this.byUnit.get(looseKey(unitNumber)) ?? [];
+    const exact = alike.filter(
+      (each) => each.unitNumber.toLowerCase() === unitNumber.toLowerCase(),
+    );
+    return exact.length > 0 ? exact : alike;
   }
 }

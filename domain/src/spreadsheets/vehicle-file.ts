@@ -1,7 +1,16 @@
 import type { CalendarDate } from '../calendar/dates';
 import { newVehicleSchema, VEHICLE_STATUS_NAMES, type VehicleStatus } from '../fleet/vehicle';
-import { choiceCell, dateCell, formCell, inPlainDigits } from './cells';
-import { columnNeeded, type FieldFormat, type FileFormat, namesFrom } from './format';
+import { choiceCell, dateCell, formCell, inPlainDigits, unlessPlaceholder } from './cells';
+import {
+  type ColumnClues,
+  columnNeeded,
+  type FieldFormat,
+  type FileFormat,
+  mostOf,
+  namesFrom,
+  onlyIf,
+} from './format';
+import { DATE_ORDERS, parseDate } from './typed-date';
 
 export interface VehicleValues {
   unitNumber: string;
@@ -18,34 +27,79 @@ export interface VehicleValues {
 const VEHICLE = ['unit', 'vehicle', 'veh', 'truck', 'van', 'bus', 'asset', 'equipment', 'equip'];
 const DUE = ['expiry', 'expiration', 'expires', 'exp', 'due', 'renewal'];
 const DUE_DATE = [...DUE, ...namesFrom(DUE, ['date'])];
+const REGISTRATION = ['registration', 'reg'];
+
+const MEASURE = /^(gal(lon)?s?|l|ltrs?|lit(re|er)s?|kwh|kg|qts?|ea|each|pcs|hrs?)\.?$/i;
+/** "12", "T-14" or "Van 3", but not "Ford F450". */
+const UNIT_NUMBER = new RegExp(`^((${VEHICLE.join('|')}) )?[^\\s\\d]*\\d\\S*$`, 'i');
+
+function holdsNoMeasures({ texts }: ColumnClues): boolean {
+  return !mostOf(texts, (text) => MEASURE.test(text));
+}
+
+function holdsUnitNumbers({ texts }: ColumnClues): boolean {
+  return mostOf(texts, (text) => UNIT_NUMBER.test(text));
+}
+
+function doesNotCountRows({ texts }: ColumnClues): boolean {
+  const numbers = texts.filter((text) => /^\d+\.?$/.test(text));
+  const isCount = (text: string, index: number): boolean =>
+    text.replace('.', '') === `${index + 1}`;
+  return numbers.length < 2 || !numbers.every(isCount);
+}
+
+function hasNoNumberColumn({ headingKeys }: ColumnClues): boolean {
+  return !headingKeys.includes('number');
+}
+
+function isDateOrMonth(text: string): boolean {
+  return DATE_ORDERS.some((order) => parseDate(text, order) ?? parseDate(`1 ${text}`, order));
+}
+
+function holdsPlates({ texts }: ColumnClues): boolean {
+  return (
+    !texts.some(isDateOrMonth) && mostOf(texts, (text) => /\d/.test(text) && /[a-z]/i.test(text))
+  );
+}
+
+const UNIT_NAMES = [
+  'unit number',
+  ...onlyIf(holdsNoMeasures, ['unit']),
+  'custom vehicle/asset id',
+  ...namesFrom([...VEHICLE, 'fleet'], ['number', 'id']),
+];
 
 export const unitNumberField: FieldFormat<string> = {
   label: 'Unit number',
-  names: [
-    'unit number',
-    'unit',
-    'custom vehicle/asset id',
-    ...namesFrom([...VEHICLE, 'fleet'], ['number', 'id']),
-    ...VEHICLE,
-  ],
+  names: [...UNIT_NAMES, ...onlyIf(holdsNoMeasures, VEHICLE)],
   read: formCell(newVehicleSchema, 'unitNumber'),
   required: true,
 };
 
-const makeModelCell = formCell(newVehicleSchema, 'makeModel');
+const makeModelCell = unlessPlaceholder(formCell(newVehicleSchema, 'makeModel'));
 
 export const vehicleFile: FileFormat<VehicleValues> = {
   fields: {
-    unitNumber: { ...unitNumberField, names: [...unitNumberField.names, 'number', 'id'] },
+    unitNumber: {
+      ...unitNumberField,
+      // "Vehicle" can hold the make, and "No." can count the rows. If both do, the import asks.
+      names: [
+        ...UNIT_NAMES,
+        ...onlyIf(holdsUnitNumbers, VEHICLE),
+        ...onlyIf(doesNotCountRows, ['number', 'id']),
+        ...onlyIf(hasNoNumberColumn, ['id', ...VEHICLE]),
+      ],
+    },
     plate: {
       label: 'Plate',
       names: [
         ...namesFrom(['plate', 'license plate', 'licence plate', 'lic plate'], ['', 'number']),
         ...namesFrom(['license', 'licence', 'lic', 'tag'], ['', 'number']),
-        ...namesFrom(['registration', 'reg'], ['number', 'plate']),
+        ...namesFrom(REGISTRATION, ['number', 'plate']),
         'number plate',
+        ...onlyIf(holdsPlates, [...REGISTRATION, ...namesFrom(['vehicle'], REGISTRATION)]),
       ],
-      read: formCell(newVehicleSchema, 'plate'),
+      read: unlessPlaceholder(formCell(newVehicleSchema, 'plate')),
     },
     makeModel: {
       label: 'Make and model',
@@ -61,17 +115,22 @@ export const vehicleFile: FileFormat<VehicleValues> = {
     },
     registrationExpiry: {
       label: 'Registration expiry',
-      names: [...namesFrom(['registration', 'reg', 'tag', 'plate'], DUE_DATE), 'registration'],
+      names: [
+        ...namesFrom([...REGISTRATION, 'tag', 'plate'], DUE_DATE),
+        ...onlyIf((clues) => !holdsPlates(clues), ['registration']),
+      ],
       read: dateCell,
+      holds: 'dates',
     },
     nextInspection: {
       label: 'Next inspection',
       names: [
-        ...namesFrom(['next inspection', 'next insp'], ['', 'date', 'due']),
+        ...namesFrom(['next inspection', 'next insp', 'next mot'], ['', 'date', 'due']),
         ...namesFrom(['inspection', 'insp', 'dot inspection', 'mot'], DUE_DATE),
         'inspection',
       ],
       read: dateCell,
+      holds: 'dates',
     },
     status: {
       label: 'Status (new vehicles only)',

@@ -7,7 +7,7 @@ import {
   exportYearSchema,
 } from '@dutylane/domain/spreadsheets/export';
 import type { Table } from '@dutylane/domain/spreadsheets/export-tables';
-import { LOOKS_LIKE_FORMULA } from '@dutylane/domain/spreadsheets/formulas';
+import { NEEDS_GUARD } from '@dutylane/domain/spreadsheets/formulas';
 import { Controller, Get, StreamableFile } from '@nestjs/common';
 import Papa from 'papaparse';
 import { Allow, type Caller, Sender } from '../http/access';
@@ -16,7 +16,7 @@ import { ExportsService } from './exports.service';
 
 /** Without the byte-order mark, Excel garbles every accent. */
 function csvFile(name: string, table: Table): StreamableFile {
-  const csv = Papa.unparse(table, { escapeFormulae: LOOKS_LIKE_FORMULA });
+  const csv = Papa.unparse(table, { escapeFormulae: NEEDS_GUARD });
   return new StreamableFile(Buffer.from(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`), {
     type: 'text/csv; charset=utf-8',
     disposition: `attachment; filename="${name}"`,

@@ -8,6 +8,7 @@ import { inCompany, type Scope, type Write } from '../database/scope';
 import { expenses } from '../database/tables/expenses';
 import { loadVehicle, loadVehicles } from '../fleet/vehicle-queries';
 import { inSlices } from '../generation/in-slices';
+import { digestOf } from '../sign-in/secrets';
 import type { Importer } from './importer';
 
 const ROWS_PER_INSERT = 5_000;
@@ -49,7 +50,7 @@ export const expenseImporter: Importer<ExpenseValues, Purchase, never> = {
       fleet: await loadVehicles(scope),
       expenses: await loadPossibleTwins(scope, rows),
     };
-    return inSlices(planExpenses(rows, books, options));
+    return inSlices(planExpenses(rows, books, options, digestOf));
   },
 
   async save(write, { toAdd }) {

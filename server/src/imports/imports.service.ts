@@ -4,7 +4,7 @@ import type { ImportOptions, ImportReport } from '@dutylane/domain/spreadsheets/
 import { checkColumnChoices, type Layout, layoutOf } from '@dutylane/domain/spreadsheets/layout';
 import { emptyPlan } from '@dutylane/domain/spreadsheets/plan';
 import { RowReader } from '@dutylane/domain/spreadsheets/read-rows';
-import { reportOf } from '@dutylane/domain/spreadsheets/report';
+import { reportOf, withoutExamples } from '@dutylane/domain/spreadsheets/report';
 import { Injectable } from '@nestjs/common';
 import { CompanyData } from '../database/company-data';
 import { inBatches } from '../database/rows';
@@ -47,7 +47,7 @@ export class ImportsService {
     return this.data.write(caller, async (write) => {
       const plan = await importer.plan(write, rows, options);
       await importer.save(write, plan);
-      return reportOf(layout, problems, plan);
+      return withoutExamples(reportOf(layout, problems, plan));
     });
   }
 }

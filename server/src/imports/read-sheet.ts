@@ -1,7 +1,7 @@
 /** Turns an uploaded file into a header and rows of trimmed text. */
 import { isUtf8 } from 'node:buffer';
 import type { FileFormat } from '@dutylane/domain/spreadsheets/format';
-import { withoutFormulaGuard } from '@dutylane/domain/spreadsheets/formulas';
+import { withoutGuard } from '@dutylane/domain/spreadsheets/formulas';
 import {
   countKnownHeadings,
   findHeader,
@@ -90,7 +90,7 @@ function filledRows(text: string, separator: string): SheetRow[] {
       if (rows.length > MAX_FILE_ROWS + HEADER_SEARCH_ROWS || row > MAX_ROWS_WITH_EMPTY + 1) {
         throw tooManyRows();
       }
-      const cells = data.map((cell) => withoutFormulaGuard(cell.trim()));
+      const cells = data.map((cell) => withoutGuard(cell.trim()));
       if (cells.some(Boolean)) rows.push({ row, cells });
     },
   });
@@ -99,11 +99,12 @@ function filledRows(text: string, separator: string): SheetRow[] {
 
 export function readSheet<Values>(format: FileFormat<Values>, file: Buffer): Sheet {
   const text = tidied(textOf(file));
-  const filled = filledRows(text, separatorOf(format, text));
+  const separator = separatorOf(format, text);
+  const filled = filledRows(text, separator);
   const header = findHeader(format, filled);
   if (!header) throw badFile('empty_file', 'The file is empty.');
 
   const rows = filled.filter(({ row }) => row > header.row);
   if (rows.length > MAX_FILE_ROWS) throw tooManyRows();
-  return { header, rows };
+  return { separator, header, rows };
 }

@@ -139,6 +139,29 @@ describe('importing an export', () => {
   });
 });
 
+describe('unusual unit numbers', () => {
+  async function vehiclesOfNewCompany(file) {
+    const newcomer = await newAdmin(server);
+    await importFile(newcomer, 'vehicles', file);
+    return newcomer.get('/exports/vehicles');
+  }
+
+  it.each([[['Total 1']], [["'009"]], [['a  b', 'a b']]])('imports %j back', async (units) => {
+    for (const unitNumber of units) await addVehicle(admin, { unitNumber });
+    const file = await admin.get('/exports/vehicles');
+
+    expect(await vehiclesOfNewCompany(file)).toBe(file);
+  });
+
+  it('imports two identical retired vehicles back', async () => {
+    await admin.post(`/vehicles/${(await addVehicle(admin)).id}/retire`);
+    await admin.post(`/vehicles/${(await addVehicle(admin)).id}/retire`);
+    const file = await admin.get('/exports/vehicles');
+
+    expect(await vehiclesOfNewCompany(file)).toBe(file);
+  });
+});
+
 it.each([
   ['fleet', WEEK, 403],
   ['fleet', '/exports/timeoff', 403],

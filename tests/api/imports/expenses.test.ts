@@ -76,6 +76,30 @@ describe('one vehicle’s log', () => {
   });
 });
 
+describe('currencies', () => {
+  it('imports a file that is all in another currency, with a warning', async () => {
+    const report = await importExpenses(lines(HEADER, `${PURCHASE} €`, `${PURCHASE} EUR`));
+
+    expect(report).toMatchObject({ created: 2, warnings: [expect.stringContaining('EUR')] });
+  });
+
+  it('leaves out the foreign rows of a file that mixes currencies', async () => {
+    const report = await importExpenses(lines(HEADER, PURCHASE, `${PURCHASE} CAD`));
+
+    expect(placesIn(report)).toEqual([[3, 'Amount']]);
+  });
+
+  it('leaves out an amount that disagrees with its Currency cell', async () => {
+    const report = await importExpenses(lines(`${HEADER},Currency`, `${PURCHASE} €,USD`));
+
+    expect(placesIn(report)).toEqual([[2, 'Amount']]);
+  });
+
+  it('takes the sign of the company’s currency in a Currency cell', async () => {
+    expect((await importExpenses(lines(`${HEADER},Currency`, `${PURCHASE},$`))).created).toBe(1);
+  });
+});
+
 describe('repeats', () => {
   it('counts two equal purchases on one day', async () => {
     expect((await importExpenses(lines(HEADER, PURCHASE, PURCHASE))).created).toBe(2);
@@ -100,6 +124,40 @@ describe('repeats', () => {
     await importExpenses(lines(`${HEADER},Trans ID`, `${PURCHASE},9001`));
 
     expect((await importExpenses(lines(`${HEADER},Trans ID`, `${PURCHASE},9002`))).created).toBe(1);
+  });
+
+  it('adds nothing from the same file with a corrected column match', async () => {
+    const file = lines(`${HEADER},Where`, `${PURCHASE},Shell`);
+    await importExpenses(file);
+
+    expect((await importExpenses(file, { columns: 'vendor:4' })).created).toBe(0);
+  });
+
+  it('adds nothing from the same file after a spreadsheet has respelled its figures', async () => {
+    await importExpenses(lines(`${HEADER},Card,Gallons`, `${PURCHASE},0044,20.50`), {
+      category: 'fuel',
+    });
+
+    const report = await importExpenses(lines(`${HEADER},Card,Gallons`, `${PURCHASE},44,20.5`));
+
+    expect(report.created).toBe(0);
+  });
+
+  it('adds a repair that cost the same as that day’s fuel', async () => {
+    await importExpenses(lines(`${HEADER},Gallons`, `${PURCHASE},14`), { category: 'fuel' });
+    const repairs = lines(`${HEADER},Description`, `${PURCHASE},Wiper blades`);
+
+    expect((await importExpenses(repairs, { category: 'repair' })).created).toBe(1);
+  });
+
+  it('knows a transaction number again in a statement whose other cells differ', async () => {
+    await importExpenses(lines(`${HEADER},Trans ID,State`, `${PURCHASE},9001,Pending`));
+
+    const report = await importExpenses(
+      lines(`${HEADER},Trans ID,State`, `${PURCHASE},9001,Posted`),
+    );
+
+    expect(report.created).toBe(0);
   });
 
   it('knows a row again after its expense was corrected', async () => {

@@ -35,7 +35,13 @@ it('makes drivers of a plain list of names', async () => {
   expect(await colleagues()).toMatchObject([{ displayName: 'Ruiz, Ana', role: 'driver' }]);
 });
 
-it.each(['First name,Last name', 'Name,Surname'])('joins the columns %s', async (header) => {
+it.each([
+  'First name,Last name',
+  'Name,Surname',
+  'Name (First),Name (Last)',
+  'Driver,Driver Last Name',
+  'Employee First Name,Employee Last Name',
+])('joins the columns %s', async (header) => {
   await importMembers(header, 'Ana,Ruiz');
 
   expect(await colleagues()).toMatchObject([{ displayName: 'Ana Ruiz' }]);
@@ -107,4 +113,26 @@ it('does not guess which of two stored namesakes a row means', async () => {
 
 it('adds nobody called Driver from a file with no headings', async () => {
   expect(await importMembers('Ana Ruiz,Driver', 'Ben Okafor,Driver')).toMatchObject({ created: 0 });
+});
+
+it.each([
+  ['CDL Driver', 'driver'],
+  ['Mechanic', 'fleet'],
+  ['Dispatcher', 'admin'],
+])('gives a %s the role %s', async (title, role) => {
+  await importMembers('Name,Position', `Ana Ruiz,${title}`);
+
+  expect(await colleagues()).toMatchObject([{ role }]);
+});
+
+it.each(['Day shift,', 'Total employees: 5,'])('makes no member of the row "%s"', async (row) => {
+  const report = await importMembers('Name,Phone', 'Ana Ruiz,', 'Ben Crew,555 0100', row);
+
+  expect(placesIn(report)).toEqual([[4, null]]);
+});
+
+it('keeps phone numbers out of the answer, which is stored for replays', async () => {
+  const report = await importMembers('Name,Phone', 'Ana Ruiz,555 0100');
+
+  expect(JSON.stringify(report)).not.toContain('555 0100');
 });

@@ -40,6 +40,8 @@ describe('a file as people save it', () => {
       'accents as separate characters': CLEAN.normalize('NFD'),
       'no-break spaces': CLEAN.replaceAll(' ', '\u00a0'),
       'full-width digits': CLEAN.replace('2310.40', '２３１０.４０'),
+      'zeros kept by a formula': CLEAN.replace('007', '="007"'),
+      'zeros kept by an apostrophe': CLEAN.replace('007', "'007"),
       'a code fence around it': lines('```csv', HEADER, ROW, '```'),
     }),
   )('gives the clean result with %s', async (_change, file) => {
@@ -59,17 +61,30 @@ describe('a file as people save it', () => {
     expect(report).toMatchObject({ created: 2, problems: [{ row: 5, column: 'Date' }] });
   });
 
-  it('leaves out a row that an unquoted decimal comma has split', async () => {
-    const report = await importFile(
-      admin,
-      'expenses',
-      lines('Date,Unit,Amount', '2027-06-23,007,61,40'),
-    );
+  it.each([
+    ['Amount', '61,40'],
+    ['Amount,Vendor', '61,40'],
+    ['Amount,Card,Notes', '1,200.00,4411,'],
+  ])('leaves out an amount that an unquoted comma has split under %s', async (headings, cells) => {
+    const file = lines(`Date,Unit,${headings}`, `2027-06-23,007,${cells}`);
 
-    expect(placesIn(report)).toEqual([[2, null]]);
+    expect(placesIn(await importFile(admin, 'expenses', file))).toEqual([[2, null]]);
   });
 
-  it.each(['Total,1', 'Unit,Plate'])('makes no vehicle of the row "%s"', async (row) => {
+  it('reads a whole amount that is followed by its gallons', async () => {
+    await importFile(admin, 'expenses', lines('Date,Unit,Amount,Gallons', '2027-06-23,007,61,20'));
+
+    expect(await itemsOf(admin, '/expenses')).toMatchObject([{ amountCents: 6100 }]);
+  });
+
+  it.each([
+    'Total,1',
+    'Unit,Plate',
+    'Vans,',
+    'Printed 6/1/2027',
+    '2 vehicles listed',
+    'Page 1 of 1',
+  ])('makes no vehicle of the row "%s"', async (row) => {
     const report = await importFile(admin, 'vehicles', lines('Unit,Plate', '12,7KD 412', row));
 
     expect(report).toMatchObject({ created: 1, problems: [{ row: 3 }] });

@@ -48,6 +48,30 @@ it('never erases a stored value for an empty cell', async () => {
   expect(await fleet()).toMatchObject([vehicle]);
 });
 
+it('never replaces a stored value with N/A or a dash', async () => {
+  const vehicle = await addVehicle(admin, { plate: '7KD 412', makeModel: 'Ford Transit' });
+
+  await importVehicles('Unit,Plate,Make and model', '12,N/A,-');
+
+  expect(await fleet()).toMatchObject([vehicle]);
+});
+
+it('keeps the stored make when a row gives only a fuller model', async () => {
+  await addVehicle(admin, { makeModel: 'Ford Transit' });
+
+  await importVehicles('Unit,Make,Model', '12,,Transit 350');
+
+  expect(await fleet()).toMatchObject([{ makeModel: 'Ford Transit 350' }]);
+});
+
+it('leaves out a row that gives another model and no make', async () => {
+  await addVehicle(admin, { makeModel: 'Ford Transit' });
+
+  const report = await importVehicles('Unit,Make,Model', '12,,Sprinter');
+
+  expect(placesIn(report)).toEqual([[2, 'Model']]);
+});
+
 it('takes N/A in a date column as an empty cell', async () => {
   await importVehicles('Unit,Next inspection', '12,N/A');
 

@@ -20,12 +20,17 @@ import { DateOrderQuestion, ExpenseQuestions } from './ImportQuestions';
 import { ProblemList } from './ProblemList';
 
 function Outlook({ report }: { report: ImportReport }): ReactElement {
-  if (report.questions.length === 0) return <ImportCounts report={report} />;
+  if (report.questions.length > 0) {
+    const text = `Answer ${countOf(report.questions.length, 'question')} below to go on.`;
+    return <Notice tone="warning" text={text} />;
+  }
   return (
-    <Notice
-      tone="warning"
-      text={`Answer ${countOf(report.questions.length, 'question')} below to go on.`}
-    />
+    <>
+      <ImportCounts report={report} />
+      {report.warnings.map((warning) => (
+        <Notice key={warning} tone="warning" text={warning} />
+      ))}
+    </>
   );
 }
 
