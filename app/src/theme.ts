@@ -71,6 +71,9 @@ export const layout = {
   },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tight },
   stack: { gap: space.gap },
+  /** A strip that scrolls sideways runs under the gutters, and its content starts inside them. */
+  edgeToEdge: { marginHorizontal: -space.gutter },
+  strip: { gap: space.tight, paddingHorizontal: space.gutter },
   card: {
     ...raised,
     backgroundColor: colors.card,

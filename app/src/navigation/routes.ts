@@ -37,7 +37,7 @@ export type Routes = {
 
   Attention: undefined;
   FindCover: SlotKey;
-  SickCall: { shiftId: string };
+  SickCall: { shiftId: string; driverUid: string };
   Spares: { vehicleId: string };
 
   Request: { id: string };

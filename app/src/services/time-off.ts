@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@dutylane/domain/calendar/dates';
+import { roundedHours } from '@dutylane/domain/calendar/labels';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { shiftLabel } from '@dutylane/domain/schedule/timing';
 import { type AllowanceInput, type Balance, tidyHours } from '@dutylane/domain/time-off/balance';
@@ -92,6 +94,7 @@ function pendingRequest(
     id,
     companyId: company.id,
     driverUid: input.driverUid ?? member.uid,
+    awayFrom: null,
     awayUntil: null,
     status: 'pending',
     decidedBy: null,
@@ -119,16 +122,16 @@ export function callInSick(
   origin: Origin,
   wentHomeAt?: string,
 ): Change {
-  const wholeDay = {
+  const hoursLeft = roundedHours((Date.parse(shift.end) - origin.now.getTime()) / MINUTE_MS);
+  const partialHours = wentHomeAt ? Math.min(hoursLeft, HOURS_PER_DAY) : null;
+  const time = {
     startDate: shift.date,
     endDate: shift.date,
-    partialHours: null,
-    partialStart: null,
+    partialHours,
+    partialStart: wentHomeAt ?? null,
   };
-  const pending = pendingRequest(
-    { ...wholeDay, typeId: sickTypeId, hours: HOURS_PER_DAY, chargedDates: [shift.date] },
-    origin,
-  );
+  const charge = { hours: partialHours ?? HOURS_PER_DAY, chargedDates: [shift.date] };
+  const pending = pendingRequest({ ...time, ...charge, typeId: sickTypeId }, origin);
   const change = requestChanges.add(`Sick call: ${shiftLabel(shift)}`, pending, {
     wentHomeAt,
     id: origin.id,

@@ -1,3 +1,4 @@
+import { TimezoneNote } from '../schedule/TimezoneNote';
 import type { Candidate, Candidates } from '@dutylane/domain/dispatch/cover';
 import { ROLE_NAMES } from '@dutylane/domain/team/permissions';
 import type { ReactElement, ReactNode } from 'react';
@@ -106,6 +107,7 @@ export function CandidateList({ reading, header, chosenUid, onChoose }: Props): 
       header={
         <>
           {header}
+          <TimezoneNote />
           {people.length >= SEARCH_FROM && (
             <SearchBox placeholder="Name" value={query} onChange={setQuery} />
           )}

@@ -3,7 +3,8 @@ import { instantAt } from '@dutylane/domain/calendar/zone';
 import { type Expense, EXPENSE_CATEGORY_NAMES } from '@dutylane/domain/fleet/expense';
 import type { Issue, IssueNote } from '@dutylane/domain/fleet/issue';
 import { moneyLabel } from '@dutylane/domain/fleet/money';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { TextButton } from '../shared/TextButton';
 import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../context/membership';
 import { useNames } from '../../hooks/team/useNames';
@@ -13,6 +14,8 @@ import { IconTile } from '../shared/IconTile';
 import type { Status } from '../shared/StatusChip';
 import { Text } from '../shared/Text';
 import { issueStatus } from './looks';
+
+const EVENTS_AT_A_TIME = 20;
 
 interface Event extends Status {
   at: number;
@@ -30,6 +33,7 @@ export function IssueTimeline({
 }): ReactElement {
   const { timezone } = useMembership().company;
   const { nameOf } = useNames();
+  const [shown, setShown] = useState(EVENTS_AT_A_TIME);
 
   function fromNote(look: Status, { at, by, note }: IssueNote): Event {
     return {
@@ -60,7 +64,10 @@ export function IssueTimeline({
 
   return (
     <Card>
-      {events.map(({ icon, tone, label, detail, note }, index) => (
+      {events.length > shown && (
+        <TextButton label="Show earlier" onPress={() => setShown(shown + EVENTS_AT_A_TIME)} />
+      )}
+      {events.slice(-shown).map(({ icon, tone, label, detail, note }, index) => (
         <View key={index} accessible style={styles.event}>
           <IconTile icon={icon} tone={tone} size={36} round />
           <View style={layout.fill}>

@@ -23,6 +23,11 @@ export function coverageStatus(slot: SlotCoverage): Status {
   return { ...HEALTH_LOOKS[health], label: health === 'gap' ? `${drivers} · gap` : drivers };
 }
 
+/** The badge of a day with no slot. */
+export function headcountStatus(drivers: number): Status {
+  return { label: countOf(drivers, 'driver'), tone: 'neutral', icon: 'people' };
+}
+
 /** "Needs 1 driver", or "Below minimum 18:00–05:30" */
 export function needLabel(slot: SlotCoverage): string {
   if (slot.short) return `Needs ${countOf(slot.minDrivers - slot.covered, 'driver')}`;

@@ -3,7 +3,6 @@ import type { CalendarDate } from '@dutylane/domain/calendar/dates';
 import { unitLabel, type Vehicle } from '@dutylane/domain/fleet/vehicle';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { hoursLabel, shiftLabel, type ShiftTimes } from '@dutylane/domain/schedule/timing';
-import { countOf } from '@dutylane/domain/text/count-of';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Day } from '../../hooks/schedule/week-rows';
@@ -15,7 +14,7 @@ import { Tap } from '../shared/Tap';
 import { Text } from '../shared/Text';
 import { TextButton } from '../shared/TextButton';
 import { relativeDayLabel } from './day-labels';
-import { coverageStatus, shiftStatuses } from './statuses';
+import { coverageStatus, headcountStatus, shiftStatuses } from './statuses';
 
 export function DayLine({ day, today }: { day: Day; today: CalendarDate }): ReactElement {
   const { date, worst, drivers, remark } = day;
@@ -26,9 +25,7 @@ export function DayLine({ day, today }: { day: Day; today: CalendarDate }): Reac
         {!!remark && <Text variant="detail">{remark}</Text>}
       </View>
       {worst && <StatusChip {...coverageStatus(worst)} />}
-      {!worst && drivers !== undefined && (
-        <StatusChip label={countOf(drivers, 'driver')} tone="neutral" icon="people" />
-      )}
+      {!worst && drivers !== undefined && <StatusChip {...headcountStatus(drivers)} />}
     </View>
   );
 }

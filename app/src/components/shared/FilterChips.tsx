@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { colors, space } from '../../theme';
+import { colors, layout, space } from '../../theme';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -16,8 +16,8 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>): 
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
-      style={styles.edgeToEdge}
-      contentContainerStyle={styles.row}
+      style={layout.edgeToEdge}
+      contentContainerStyle={layout.strip}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -40,8 +40,6 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>): 
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: { marginHorizontal: -space.gutter },
-  row: { gap: space.tight, paddingHorizontal: space.gutter },
   chip: {
     alignItems: 'center',
     paddingHorizontal: space.card,

@@ -6,7 +6,7 @@ import { layout, tones } from '../../theme';
 import { Meter } from '../shared/Meter';
 import { Text } from '../shared/Text';
 
-export function withoutLimitLabel(type: TimeOffType | undefined): string {
+function withoutLimitLabel(type: TimeOffType | undefined): string {
   return type?.unlimited ? 'No limit' : 'Not set';
 }
 

@@ -2,11 +2,11 @@ import { dayLabel } from '@dutylane/domain/calendar/labels';
 import { healthOf } from '@dutylane/domain/schedule/coverage';
 import { clockLabel } from '@dutylane/domain/schedule/timing';
 import { countOf } from '@dutylane/domain/text/count-of';
-import type { SlotImpact } from '@dutylane/domain/time-off/review';
+import type { SlotImpact, UnruledDay } from '@dutylane/domain/time-off/review';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme';
-import { coverageStatus, needLabel } from '../schedule/statuses';
+import { coverageStatus, headcountStatus, needLabel } from '../schedule/statuses';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { type Status, StatusChip } from '../shared/StatusChip';
@@ -39,6 +39,17 @@ export function ImpactCard({
       {onFindCover && (
         <Button label="Find cover" icon="people" look="secondary" onPress={onFindCover} />
       )}
+    </Card>
+  );
+}
+
+export function UnruledDayCard({ date, drivers }: UnruledDay): ReactElement {
+  return (
+    <Card>
+      <View accessible style={layout.spread}>
+        <Text variant="strong">{dayLabel(date)}</Text>
+        <StatusChip {...headcountStatus(drivers)} />
+      </View>
     </Card>
   );
 }

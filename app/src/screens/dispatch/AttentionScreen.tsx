@@ -1,22 +1,19 @@
 import { ATTENTION_DAYS } from '@dutylane/domain/dispatch/attention';
 import type { ReactElement } from 'react';
-import { attentionKey, AttentionRow } from '../../components/dispatch/AttentionRow';
 import { RecordList, section } from '../../components/frames/RecordList';
 import { Screen } from '../../components/frames/Screen';
-import { useRead } from '../../hooks/shared/useRead';
-import { useNames } from '../../hooks/team/useNames';
-import * as dispatchApi from '../../services/dispatch';
+import { RecordCard } from '../../components/shared/RecordCard';
+import { useAttention } from '../../hooks/dispatch/useAttention';
 
 export function AttentionScreen(): ReactElement {
-  const reading = useRead(dispatchApi.attention);
-  const { nameOf } = useNames();
+  const reading = useAttention();
   return (
     <Screen title="Needs attention">
       <RecordList
         reading={reading}
-        items={section(`The next ${ATTENTION_DAYS} days`, reading.data?.items ?? [])}
-        keyOf={attentionKey}
-        renderItem={(item) => <AttentionRow item={item} nameOf={nameOf} />}
+        items={section(`The next ${ATTENTION_DAYS} days`, reading.data ?? [])}
+        keyOf={(row) => row.id}
+        renderItem={(row) => <RecordCard {...row} />}
         empty={{
           icon: 'checkmark-done',
           tone: 'good',

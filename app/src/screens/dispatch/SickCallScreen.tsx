@@ -23,15 +23,16 @@ import * as scheduleApi from '../../services/schedule';
 
 const NOBODY = { data: { available: [], unavailable: [] }, failure: undefined };
 
-function effectOf(
-  { hours, shiftsToCancel, shift }: SickCallOptions,
-  wentHomeAt: string | null,
-): string {
+function effectOf({ hours, wentHomeAt, shiftsToCancel, shift }: SickCallOptions): string {
   const onShifts = wentHomeAt
     ? `ends their work at ${wentHomeAt}`
     : `cancels ${countOf(shiftsToCancel, 'shift')}`;
-  const effect = `Records ${hours} h of sick time and ${onShifts}.`;
-  return shift ? `${effect} A stand-in works ${clockLabel(shift)}.` : effect;
+  const sentences = [
+    `Records ${hours} h of sick time and ${onShifts}.`,
+    shift && `A stand-in works ${clockLabel(shift)}.`,
+    shiftsToCancel > 1 && 'Their later work that day stays uncovered.',
+  ];
+  return sentences.filter(Boolean).join(' ');
 }
 
 function WentHomeField({
@@ -69,19 +70,20 @@ function WentHomeField({
 }
 
 export function SickCallScreen({ route, navigation }: ScreenProps<'SickCall'>): ReactElement {
-  const { shiftId } = route.params;
+  const { shiftId, driverUid } = route.params;
   const { messages } = useRuntime();
   const { now } = useMembership();
   const { nameOf } = useNames();
   const { busy, run } = useCommand();
   const [wentHomeAt, setWentHomeAt] = useState<string | null>(null);
-  const [standInUid, setStandInUid] = useState<string>();
+  const [chosenUid, setChosenUid] = useState<string>();
   const shift = useSaved(scheduleApi.shift(shiftId)).data;
   const reading = useRead(dispatchApi.sickCallOptions(shiftId, wentHomeAt));
+  const standInUid = reading.data?.available.find(({ uid }) => uid === chosenUid)?.uid;
   if (!shift) return <NoDataScreen title="Sick call" failure={reading.failure} />;
 
   function confirm(): void {
-    run(dispatchApi.recordSickCall(shiftId, { wentHomeAt, standInUid }), ({ cover }) => {
+    run(dispatchApi.recordSickCall(shiftId, { driverUid, wentHomeAt, standInUid }), ({ cover }) => {
       messages.sayDone(
         cover
           ? `Sick time recorded. ${nameOf(cover.driverUid)} is covering.`
@@ -93,11 +95,15 @@ export function SickCallScreen({ route, navigation }: ScreenProps<'SickCall'>): 
 
   const refusal = reading.failure?.status === 422 ? reading.failure.problem : undefined;
   const header = (
-    <RecordCard icon="medkit" tone="bad" title={nameOf(shift.driverUid)} detail={shiftLabel(shift)}>
+    <RecordCard icon="medkit" tone="bad" title={nameOf(driverUid)} detail={shiftLabel(shift)}>
       {hasStarted(shift, now) && (
-        <WentHomeField shift={shift} value={wentHomeAt} onChange={setWentHomeAt} />
+        <WentHomeField
+          shift={shift}
+          value={wentHomeAt ?? reading.data?.wentHomeAt ?? null}
+          onChange={setWentHomeAt}
+        />
       )}
-      {reading.data && <Notice text={effectOf(reading.data, wentHomeAt)} />}
+      {reading.data && <Notice text={effectOf(reading.data)} />}
       {refusal && <Notice tone="bad" text={refusal.message} />}
     </RecordCard>
   );
@@ -118,7 +124,7 @@ export function SickCallScreen({ route, navigation }: ScreenProps<'SickCall'>): 
         reading={refusal ? NOBODY : reading}
         header={header}
         chosenUid={standInUid}
-        onChoose={setStandInUid}
+        onChoose={setChosenUid}
       />
     </Screen>
   );

@@ -67,7 +67,7 @@ export function ScheduleScreen({
               />
             )}
           </View>
-          {isManager && <AttentionBar onPress={() => navigation.navigate('Attention')} />}
+          {isManager && <AttentionBar onSeeAll={() => navigation.navigate('Attention')} />}
           <TimezoneNote />
         </View>
         <WeekSwipe onTurn={(weeks) => onDateChange(turnWeeks(date, weeks, today))}>

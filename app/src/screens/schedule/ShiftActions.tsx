@@ -52,7 +52,8 @@ export function ShiftActions({ shift }: { shift: Shift }): ReactElement {
 
   function sickTiles(): Tile[] {
     if (isAdmin) {
-      const onPress = (): void => navigation.navigate('SickCall', { shiftId: shift.id });
+      const onPress = (): void =>
+        navigation.navigate('SickCall', { shiftId: shift.id, driverUid: shift.driverUid });
       return [{ label: isToday ? 'Sick today' : 'Sick that day', icon: 'medkit', onPress }];
     }
     if (!isOwn || !callInSick || pending || hasEnded(shift, now)) return [];

@@ -1,3 +1,4 @@
+import { TimezoneNote } from '../../components/schedule/TimezoneNote';
 import { validate } from '@dutylane/domain/api/validate';
 import { addDays } from '@dutylane/domain/calendar/dates';
 import { can } from '@dutylane/domain/team/permissions';
@@ -100,6 +101,7 @@ function RequestForm({
     onDone: isAdmin ? () => navigation.replace('Request', { id: filedId }) : undefined,
   });
   const { values } = form;
+  // It follows the form's member and dates. The form's callbacks above run only after this line.
   const basis = useBasis(values);
   const draft = validate(newRequestSchema, toInput({ ...values, note: '' }));
   const type = typeOf({ typeId: values.typeId });
@@ -131,6 +133,7 @@ function RequestForm({
         {values.isPartial ? (
           <>
             <TimeField name="partialStart" label="Start time" />
+            <TimezoneNote />
             <TextField name="partialHours" label="Hours" inputMode="decimal" selectTextOnFocus />
           </>
         ) : (

@@ -5,14 +5,14 @@ import { groupBy } from '@dutylane/domain/lists/group-by';
 import { worstSlot } from '@dutylane/domain/schedule/coverage';
 import { countOf } from '@dutylane/domain/text/count-of';
 import { datesOf, type TimeOffRequest } from '@dutylane/domain/time-off/request';
-import type { RequestReview, SlotImpact } from '@dutylane/domain/time-off/review';
+import type { RequestReview, SlotImpact, UnruledDay } from '@dutylane/domain/time-off/review';
 import type { ReactElement } from 'react';
 import { RecordList, section } from '../../components/frames/RecordList';
 import { Card } from '../../components/shared/Card';
 import { Notice } from '../../components/shared/Notice';
 import { RecordCard } from '../../components/shared/RecordCard';
 import { BalanceChangeMeter } from '../../components/time-off/BalanceMeter';
-import { ImpactCard } from '../../components/time-off/ImpactCard';
+import { ImpactCard, UnruledDayCard } from '../../components/time-off/ImpactCard';
 import { REQUEST_LOOKS } from '../../components/time-off/looks';
 import { useMembership } from '../../context/membership';
 import { useRead } from '../../hooks/shared/useRead';
@@ -22,6 +22,12 @@ import { useStack } from '../../navigation/routes';
 import * as timeOffApi from '../../services/time-off';
 
 type OtherAway = RequestReview['othersAway'][number];
+type Row = SlotImpact | UnruledDay | OtherAway;
+
+function keyOf(row: Row): string {
+  if ('id' in row) return row.id;
+  return 'ruleId' in row ? `${row.ruleId} ${row.date}` : row.date;
+}
 
 /** For each day: the slots that this request leaves wanting, or else the day's worst. */
 function tellingSlots(slots: SlotImpact[], request: TimeOffRequest): SlotImpact[] {
@@ -49,7 +55,16 @@ export function Review({
   const { nameOf } = useNames();
   const type = useTypes().find(request.typeId);
   const reading = useRead(timeOffApi.review(request.id));
-  const { balances = [], coverage = [], othersAway = [], shiftsToCancel = 0 } = reading.data ?? {};
+  const {
+    balances = [],
+    coverage = [],
+    unruledDays = [],
+    othersAway = [],
+    shiftsToCancel = 0,
+  } = reading.data ?? {};
+  const days = [...tellingSlots(coverage, request), ...unruledDays].sort((a, b) =>
+    a.date.localeCompare(b.date),
+  );
   const isPending = request.status === 'pending';
 
   function renderSlot(slot: SlotImpact): ReactElement {
@@ -71,8 +86,13 @@ export function Review({
     );
   }
 
+  function renderRow(row: Row): ReactElement {
+    if ('id' in row) return renderOther(row);
+    return 'ruleId' in row ? renderSlot(row) : <UnruledDayCard {...row} />;
+  }
+
   return (
-    <RecordList<SlotImpact | OtherAway>
+    <RecordList<Row>
       reading={reading}
       header={
         <>
@@ -94,14 +114,11 @@ export function Review({
         </>
       }
       items={[
-        ...section(
-          isPending ? 'Coverage if approved' : 'Coverage',
-          tellingSlots(coverage, request),
-        ),
+        ...section(isPending ? 'Coverage if approved' : 'Coverage', days),
         ...section('Also off, or asking to be', othersAway),
       ]}
-      keyOf={(item) => ('ruleId' in item ? `${item.ruleId} ${item.date}` : item.id)}
-      renderItem={(item) => ('ruleId' in item ? renderSlot(item) : renderOther(item))}
+      keyOf={keyOf}
+      renderItem={renderRow}
     />
   );
 }
