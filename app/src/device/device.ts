@@ -37,11 +37,13 @@ export interface PickedFile {
 export interface Files {
   pickCsv: () => Promise<PickedFile | null>;
   shareCsv: (name: string, text: string) => Promise<void>;
+  /** Deletes the copies that were made for the share sheet. */
+  forgetShared: () => void;
 }
 
 export interface Notifications {
-  /** Asks for permission if that is still open. Null if it is denied or the build has no push. */
-  token: () => Promise<DeviceToken | null>;
+  /** Null if permission is not given or the build has no push. It prompts only with `mayAsk`. */
+  token: (options: { mayAsk: boolean }) => Promise<DeviceToken | null>;
   /** Also fires for the notification that launched the app. */
   onTap: (listener: (target: AlertTarget) => void) => Unsubscribe;
   onArrival: (listener: () => void) => Unsubscribe;

@@ -50,6 +50,14 @@ describe('a shared CSV file', () => {
     expect([...(await sharedFile().bytes())]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xa9]);
   });
 
+  it('is deleted when the app forgets what it shared', async () => {
+    await files.shareCsv('hours.csv', 'Name');
+
+    files.forgetShared();
+
+    expect(sharedFile().exists).toBe(false);
+  });
+
   it('replaces an earlier one of the same name', async () => {
     await files.shareCsv('hours.csv', 'The earlier export');
 

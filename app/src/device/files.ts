@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { Files } from './device';
 
@@ -11,6 +11,10 @@ const CSV_TYPES = [
   'application/octet-stream',
 ];
 
+function sharedFolder(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 export const files: Files = {
   async pickCsv() {
     const asset = (await getDocumentAsync({ type: CSV_TYPES })).assets?.[0];
@@ -20,10 +24,15 @@ export const files: Files = {
   },
 
   async shareCsv(name, text) {
-    const file = new File(Paths.cache, name);
+    sharedFolder().create({ idempotent: true });
+    const file = new File(sharedFolder(), name);
     file.create({ overwrite: true });
     // As bytes, so that no conversion to a native string can drop the byte-order mark.
     file.write(new TextEncoder().encode(text));
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  forgetShared() {
+    if (sharedFolder().exists) sharedFolder().delete();
   },
 };

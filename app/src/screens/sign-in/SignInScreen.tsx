@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OceanBackdrop } from '../../components/frames/OceanBackdrop';
@@ -7,9 +7,11 @@ import { useRuntime } from '../../context/runtime';
 import { space } from '../../theme';
 
 export function SignInScreen(): ReactElement {
-  const { session, messages } = useRuntime();
+  const { session, messages, device } = useRuntime();
   const insets = useSafeAreaInsets();
   const [busy, setBusy] = useState(false);
+  // Phones are shared, so the last person's exports go with their session.
+  useEffect(() => device.files.forgetShared(), [device]);
 
   async function signIn(): Promise<void> {
     setBusy(true);
