@@ -7,6 +7,7 @@ import {
   crewsByDate,
   crewSizes,
   driversNamed,
+  EVERY_DAY,
   plan,
 } from './planner.fixtures';
 
@@ -128,6 +129,36 @@ describe('a shortage', () => {
     const result = plan({ drivers, rules: [ruleFor('AB', 1, 1, ON_MONDAY), halfDays] });
 
     expect(crewSizes(result)).toEqual([1, 1, 1]);
+  });
+});
+
+describe('a weekend that is left to the top-up', () => {
+  const drivers = driversNamed('AB', { maxHoursPerWeek: 40 });
+  const later = (slot) => slot.when.date > '2027-06-11';
+
+  it('keeps the hours for one driver a day, and no more', () => {
+    const rules = [ruleFor('AB', 2, 2, { weekdays: EVERY_DAY })];
+
+    expect(crewSizes(plan({ drivers, rules, later })).sort()).toEqual([1, 1, 2, 2, 2]);
+  });
+
+  it('is given as the reason for a short day', () => {
+    const rules = [ruleFor('AB', 2, 2, { weekdays: EVERY_DAY })];
+
+    expect(plan({ drivers, rules, later }).shortSlots[0].why).toBe('1 kept for a later shift');
+  });
+
+  it('keeps those hours from another rule that is generated alone', () => {
+    const weekend = { id: 'weekend', weekdays: [6, 0], lastGeneratedThrough: '2027-06-11' };
+    const rules = [ruleFor('AB', 2, 2), ruleFor('AB', 2, 2, weekend)];
+
+    expect(plan({ drivers, rules, later }).duties).toHaveLength(8);
+  });
+
+  it('does not take the only driver of an earlier day', () => {
+    const rules = [ruleFor('A', 1, 1, { weekdays: EVERY_DAY })];
+
+    expect(crewSizes(plan({ drivers, rules, later }))).toEqual([1, 1, 1, 1, 1]);
   });
 });
 

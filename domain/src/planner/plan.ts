@@ -11,8 +11,8 @@ import { groupsSharingDrivers } from './groups';
 import { meetMinimums } from './meet-minimums';
 import { type Exclusion, Obstacles } from './obstacles';
 import { findShortSlots } from './short-slots';
-import { spreadShortage } from './spread-shortage';
-import { takeTurns } from './take-turns';
+import { giveFirstDrivers, spreadShortage } from './spread-shortage';
+import { skipsSomeoneEveryWeek, takeTurns } from './take-turns';
 import { giveUsualVehicles } from './usual-vehicles';
 import type { Work } from './work';
 
@@ -39,26 +39,43 @@ function* clear(draft: Draft, slots: Slot[]): Work {
   }
 }
 
-/**
- * A lone rule starts as round-robin, unless that costs a minimum. Gives whether it went without any
- * conflict, and so is the whole plan.
- */
-function* tryRoundRobin(draft: Draft, { slots, laterSlots }: PlanRequest): Work<boolean> {
-  const [rule, ...otherRules] = new Set(slots.map((slot) => slot.rule));
-  if (!rule || otherRules.length > 0) return false;
+/** Only a `finished` round-robin is the whole plan. An `uneven` one stays in the draft, as a start. */
+type RoundRobinOutcome = 'several_rules' | 'missed_a_minimum' | 'uneven' | 'finished';
 
-  const nobodySkipped = yield* takeTurns(draft, rule, slots);
+/** A lone rule starts as round-robin, unless that costs a minimum. */
+function* tryRoundRobin(draft: Draft, { slots, laterSlots }: PlanRequest): Work<RoundRobinOutcome> {
+  const [rule, ...otherRules] = new Set(slots.map((slot) => slot.rule));
+  if (!rule || otherRules.length > 0) return 'several_rules';
+
+  const skippedTurns = yield* takeTurns(draft, rule, slots);
   yield* fillWithFreeDrivers(draft, laterSlots, minimumOf);
-  const leavesShort = [...slots, ...laterSlots].some((slot) =>
-    draft.canGrow(slot, minimumOf(slot)),
-  );
-  if (leavesShort) yield* clear(draft, [...slots, ...laterSlots]);
-  return nobodySkipped && !leavesShort;
+  const allSlots = [...slots, ...laterSlots];
+  if (allSlots.some((slot) => draft.canGrow(slot, minimumOf(slot)))) {
+    yield* clear(draft, allSlots);
+    return 'missed_a_minimum';
+  }
+  // A top-up's few dates may not include the weekday on which a driver loses their turn.
+  return skippedTurns > 0 || skipsSomeoneEveryWeek(rule, draft.roster) ? 'uneven' : 'finished';
 }
 
-function* fillInOrderOfImportance(draft: Draft, { slots, laterSlots }: PlanRequest): Work {
+/** The later slots that the daily top-up will fill, with whatever hours this plan leaves it. */
+function slotsLeftToTopUp({ slots, laterSlots }: PlanRequest): Slot[] {
+  const askedFor = new Set(slots.map((slot) => slot.rule));
+  return laterSlots.filter(
+    ({ rule, when }) =>
+      askedFor.has(rule) ||
+      (rule.lastGeneratedThrough !== null && when.date > rule.lastGeneratedThrough),
+  );
+}
+
+function* fillInOrderOfImportance(
+  draft: Draft,
+  { slots, laterSlots }: PlanRequest,
+  topUpSlots: Slot[],
+): Work {
   yield* meetMinimums(draft, slots);
   yield* spreadShortage(draft, slots);
+  yield* giveFirstDrivers(draft, topUpSlots);
   yield* fillWithFreeDrivers(draft, laterSlots, minimumOf);
   yield* fillByChains(draft, laterSlots, minimumOf);
   yield* approachMaximums(draft, slots);
@@ -70,11 +87,7 @@ function* fillInOrderOfImportance(draft: Draft, { slots, laterSlots }: PlanReque
   yield* fillWithFreeDrivers(draft, slots, maximumOf);
 }
 
-/**
- * A new draft may keep other drivers for the later slots, and so free someone. Drafting until that
- * stops leaves nothing for a second Generate to add.
- */
-function* draftUntilDone(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
+function* draftOnce(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
   const { roster, laterSlots } = request;
   const draft = new Draft(roster);
   for (const slot of [...request.slots, ...laterSlots]) {
@@ -85,13 +98,26 @@ function* draftUntilDone(request: PlanRequest, obstacles: Obstacles): Work<Duty[
   if (slots.length === 0) return [];
 
   const remaining = { ...request, slots };
-  const isSettled = yield* tryRoundRobin(draft, remaining);
-  if (!isSettled) yield* fillInOrderOfImportance(draft, remaining);
+  const roundRobin = yield* tryRoundRobin(draft, remaining);
+  if (roundRobin !== 'finished') {
+    yield* fillInOrderOfImportance(draft, remaining, slotsLeftToTopUp(request));
+  }
   yield* clear(draft, laterSlots);
+  return slots.flatMap((slot) => draft.seatsIn(slot)).map((seat) => seat.duty);
+}
 
-  const duties = slots.flatMap((slot) => draft.seatsIn(slot)).map((seat) => seat.duty);
-  if (duties.length === 0 || laterSlots.length === 0) return duties;
-  return duties.concat(yield* draftUntilDone(remaining, obstacles));
+/**
+ * A new draft may keep other drivers for the later slots, and so free someone. Drafting until that
+ * stops leaves nothing for a second Generate to add.
+ */
+function* draftUntilDone(request: PlanRequest, obstacles: Obstacles): Work<Duty[]> {
+  let duties: Duty[] = [];
+  let added: Duty[];
+  do {
+    added = yield* draftOnce(request, obstacles);
+    duties = duties.concat(added);
+  } while (added.length > 0 && request.laterSlots.length > 0);
+  return duties;
 }
 
 /** Fills empty seats, and moves no saved shift. The same request always gives the same plan. */

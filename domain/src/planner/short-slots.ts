@@ -8,11 +8,15 @@ import type { Obstacle, Obstacles } from './obstacles';
 import { workingIn } from './staffing';
 import type { Work } from './work';
 
+/** A driver with no obstacle is only left out of a required seat when a later slot needs them. */
+type Reason = Obstacle | 'kept_for_later';
+
 /** In the order that they are told. Generated shifts are planned without vehicles. */
-const REASONS: [Obstacle, string][] = [
+const REASONS: [Reason, string][] = [
   ['time_off', 'on time off'],
   ['unavailable_day', 'not available that weekday'],
   ['weekly_hours', 'at the weekly limit'],
+  ['kept_for_later', 'kept for a later shift'],
   ['overlap', 'on another shift'],
   ['rest', 'needing rest'],
   ['taken_out', 'taken off this shift'],
@@ -27,7 +31,7 @@ function whyShort(slot: Slot, roster: Roster, obstacles: Obstacles): string {
   const working = new Set(workingIn(slot, roster));
   const keptOut = groupBy(
     driverUids.filter((uid) => !working.has(uid)),
-    (uid) => obstacles.between(roster.driver(uid), slot),
+    (uid): Reason => obstacles.between(roster.driver(uid), slot) ?? 'kept_for_later',
   );
   const reasons = REASONS.flatMap(([obstacle, words]) => {
     const uids = keptOut.get(obstacle);

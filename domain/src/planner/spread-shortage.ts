@@ -38,16 +38,27 @@ function tryFreeing(draft: Draft, driver: RosterDriver, slot: Slot): boolean {
   return true;
 }
 
+function* freeAnyone(draft: Draft, slot: Slot): Work {
+  for (const driver of draft.candidatesFor(slot)) {
+    if (tryFreeing(draft, driver, slot)) return;
+    yield;
+  }
+}
+
+/** Gives one driver to each slot that needs some and has none, without emptying another. */
+export function* giveFirstDrivers(draft: Draft, slots: Slot[]): Work {
+  const hasDriver = (slot: Slot): boolean => draft.staffed(slot) > 0;
+  for (const slot of slots.filter((each) => shareOf(draft, each) === 0)) {
+    yield* addByChain(draft, slot, { deadEnds: new Set(), canSpare: hasDriver });
+    if (!hasDriver(slot)) yield* freeAnyone(draft, slot);
+  }
+}
+
 /** Shares out the empty seats. It adds to their number only to give an empty slot its first driver. */
 export function* spreadShortage(draft: Draft, slots: Slot[]): Work {
   yield* levelSlots(draft, slots);
 
   const empty = slots.filter((slot) => shareOf(draft, slot) === 0);
-  for (const slot of empty) {
-    for (const driver of draft.candidatesFor(slot)) {
-      if (tryFreeing(draft, driver, slot)) break;
-      yield;
-    }
-  }
+  for (const slot of empty) yield* freeAnyone(draft, slot);
   if (empty.some((slot) => draft.staffed(slot) > 0)) yield* levelSlots(draft, slots);
 }

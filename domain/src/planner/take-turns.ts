@@ -18,8 +18,8 @@ function lastToTakeTurn(slot: Slot, roster: Roster): string | undefined {
   return driverUids.find((_, place) => tookTurn[place] && !tookTurn[(place + 1) % tookTurn.length]);
 }
 
-/** The daily top-up may not meet that weekday, and must still make up for the turn they lost. */
-function skipsSomeoneEveryWeek({ driverUids, weekdays }: Rule, roster: Roster): boolean {
+/** Whether the rule runs on a weekday that one of its drivers cannot work. */
+export function skipsSomeoneEveryWeek({ driverUids, weekdays }: Rule, roster: Roster): boolean {
   return driverUids.some((uid) =>
     roster.driver(uid).unavailableWeekdays.some((day) => weekdays.includes(day)),
   );
@@ -27,12 +27,12 @@ function skipsSomeoneEveryWeek({ driverUids, weekdays }: Rule, roster: Roster): 
 
 /**
  * Plain round-robin: fills one rule's slots to the maximum, in its drivers' order, carrying on from
- * its earlier shifts. Gives whether everyone could take their turn.
+ * its earlier shifts. Gives how many turns had to be skipped.
  */
-export function* takeTurns(draft: Draft, rule: Rule, slots: Slot[]): Work<boolean> {
+export function* takeTurns(draft: Draft, rule: Rule, slots: Slot[]): Work<number> {
   const { roster } = draft;
   let lastUid: string | undefined;
-  let nobodySkipped = !skipsSomeoneEveryWeek(rule, roster);
+  let skippedTurns = 0;
   for (const slot of roster.slots.filter((each) => each.rule === rule)) {
     lastUid = lastToTakeTurn(slot, roster) ?? lastUid;
     if (!slots.includes(slot)) continue;
@@ -44,10 +44,10 @@ export function* takeTurns(draft: Draft, rule: Rule, slots: Slot[]): Work<boolea
       if (candidates.has(driver) && draft.tryAdd(driver, slot)) {
         lastUid = uid;
       } else {
-        nobodySkipped = false;
+        skippedTurns++;
       }
     }
     yield;
   }
-  return nobodySkipped;
+  return skippedTurns;
 }

@@ -163,3 +163,29 @@ describe('the rotation carries on', () => {
     ]);
   });
 });
+
+describe('after a Friday’s Generate with too few drivers for a daily rule', () => {
+  function shortCompany() {
+    server.clock.set('2027-06-04T10:00:00-05:00');
+    return generatedCompany(
+      { weekdays: EVERY_DAY, minDrivers: 2, maxDrivers: 2 },
+      { drivers: 2, maxHoursPerWeek: 40 },
+    );
+  }
+
+  it('the top-ups find a driver for each day of the last weekend', async () => {
+    const { admin } = await shortCompany();
+
+    await runJobsOn('2027-06-05');
+    await runJobsOn('2027-06-06');
+
+    const weekend = await scheduled(admin, '2027-07-31', '2027-08-01');
+    expect(weekend.map((shift) => shift.date)).toEqual(['2027-07-31', '2027-08-01']);
+  });
+
+  it('a second Generate does not use the hours kept for that weekend', async () => {
+    const { admin } = await shortCompany();
+
+    expect((await generate(admin)).created).toBe(0);
+  });
+});
