@@ -55,4 +55,6 @@ export const files: Files = {
       Object.assign(document.createElement('a'), { href, download: name }).click(),
     );
   },
+  // A download leaves no copy with the page.
+  forgetShared: () => undefined,
 };

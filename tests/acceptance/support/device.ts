@@ -70,6 +70,9 @@ function files() {
       return { name: 'picked.csv', size: file.size, read: () => file.arrayBuffer() };
     },
     shareCsv: async (name, text) => folder.shared.push({ name, text }),
+    forgetShared() {
+      folder.shared = [];
+    },
   };
   return folder;
 }
