@@ -157,6 +157,7 @@ const SCHEDULE = {
     filters: true,
     input: ({ driver }) => ({ ...WEEK, driverUid: driver.uid }),
   },
+  'GET /me/shifts': { who: MEMBERS },
   'GET /shifts/:id': { who: MEMBERS },
   'POST /shifts': { who: MEMBERS, input: (company) => created(aShift(company)) },
   'PATCH /shifts/:id': { who: MEMBERS, input: (company) => edited(company.shift, aShift(company)) },
