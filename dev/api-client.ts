@@ -98,8 +98,12 @@ export function newHandBack(): { codeVerifier: string; fields: Record<string, st
   return { codeVerifier, fields };
 }
 
-async function submitForm(baseUrl: string, path: string, typed: Login): Promise<ApiClient> {
-  const visitor = new ApiClient(baseUrl);
+/** Submits one of the sign-in forms, and gives the session's token. */
+export async function submitForm(
+  visitor: ApiClient,
+  path: string,
+  typed: Record<string, string>,
+): Promise<string> {
   const { codeVerifier, fields } = newHandBack();
   const answer = await visitor.send('POST', path, new URLSearchParams({ ...typed, ...fields }));
   const location = answer.headers.get('location');
@@ -108,13 +112,18 @@ async function submitForm(baseUrl: string, path: string, typed: Login): Promise<
 
   const code = new URL(location).searchParams.get('code');
   const { token } = await visitor.post<{ token: string }>('/auth/session', { code, codeVerifier });
+  return token;
+}
+
+export async function signUp(
+  baseUrl: string,
+  account: Login & { name: string },
+): Promise<ApiClient> {
+  const token = await submitForm(new ApiClient(baseUrl), '/auth/sign-up', { ...account });
   return new ApiClient(baseUrl, token);
 }
 
-export function signUp(baseUrl: string, account: Login & { name: string }): Promise<ApiClient> {
-  return submitForm(baseUrl, '/auth/sign-up', account);
-}
-
-export function signIn(baseUrl: string, { email, password }: Login): Promise<ApiClient> {
-  return submitForm(baseUrl, '/auth/sign-in', { email, password });
+export async function signIn(baseUrl: string, { email, password }: Login): Promise<ApiClient> {
+  const token = await submitForm(new ApiClient(baseUrl), '/auth/sign-in', { email, password });
+  return new ApiClient(baseUrl, token);
 }

@@ -22,7 +22,7 @@ async function runApi(stopped: Promise<unknown>): Promise<void> {
   }
 }
 
-async function runExpo(
+async function serveExpo(
   flags: string[],
   options: SpawnOptions,
   stopped: Promise<unknown>,
@@ -44,7 +44,7 @@ export async function runProcesses(apiPort: number): Promise<void> {
   const env = { ...process.env, EXPO_PUBLIC_API_PORT: String(apiPort) };
   const api = runApi(stopped);
   // The preview shows only its errors, so that there is one QR code to scan.
-  const preview = runExpo(
+  const preview = serveExpo(
     ['--web', '--port', String(PREVIEW_PORT)],
     {
       cwd: 'dev/preview',
@@ -53,7 +53,7 @@ export async function runProcesses(apiPort: number): Promise<void> {
     },
     stopped,
   );
-  const phone = runExpo(
+  const phone = serveExpo(
     ['--go', '--port', String(PHONE_PORT)],
     { cwd: 'dev/phone', env, stdio: 'inherit' },
     stopped,

@@ -28,7 +28,7 @@ export const VEHICLES: DemoVehicle[] = [
 
 export const RETIRED_UNIT = '2';
 
-export interface DemoIssue extends Omit<NewIssue, 'vehicleId'> {
+interface DemoIssue extends Omit<NewIssue, 'vehicleId'> {
   unit: string;
   by: string;
   moves: StatusMove[];
@@ -96,7 +96,7 @@ export const ISSUES: DemoIssue[] = [
   },
 ];
 
-export interface RunningCost {
+interface RunningCost {
   category: ExpenseCategory;
   vendor: string;
   typicalCents: number;

@@ -7,7 +7,7 @@ import { DEMO_LOGINS } from './logins';
 export const COMPANY: NewCompany = { name: 'Lakeshore Cartage', timezone: 'America/Chicago' };
 export const ADMIN_PHONE = '+1 312 555 0100';
 
-export interface DemoPerson {
+interface DemoPerson {
   name: string;
   /** Someone with no email was added by name, and has no account. */
   email?: string;
@@ -37,7 +37,7 @@ export const PEOPLE: DemoPerson[] = [
 /** Has no account yet, and an open personal invite. */
 export const INVITED_PERSON = 'Hank Kowalski';
 
-export interface DemoRule extends Omit<NewRule, 'driverUids' | 'validFrom'> {
+interface DemoRule extends Omit<NewRule, 'driverUids' | 'validFrom'> {
   drivers: string[];
 }
 
@@ -80,7 +80,7 @@ export const ALLOWANCES: { type: TypeKey; hours: number }[] = [
   { type: 'personal', hours: 24 },
 ];
 
-export interface DemoRequest {
+interface DemoRequest {
   by: string;
   type: TypeKey;
   workdays: [first: number, last: number];

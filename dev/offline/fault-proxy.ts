@@ -11,7 +11,7 @@ import { API_MARK_HEADER } from '@dutylane/domain/api/headers';
 export type Fault =
   'no signal' | 'lost answer' | 'timeout' | 'login page' | 'gateway page' | number;
 
-export interface SeenRequest {
+interface SeenRequest {
   method: string;
   path: string;
   body: string;

@@ -3,7 +3,6 @@ import type { Page } from '@dutylane/domain/api/page';
 import type { Expense } from '@dutylane/domain/fleet/expense';
 import type { Issue } from '@dutylane/domain/fleet/issue';
 import { pickFrom, type Random } from '@dutylane/domain/planner/random';
-import sharp from 'sharp';
 import * as expensesApi from '../../app/src/services/expenses';
 import { withQuery } from '../../app/src/services/http';
 import * as issuesApi from '../../app/src/services/issues';
@@ -28,12 +27,6 @@ interface Setting {
 }
 
 type Write = (mark: string, setting: Setting) => Submission;
-
-export function smallJpeg(background = 'grey'): Promise<Buffer> {
-  return sharp({ create: { width: 8, height: 8, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
-}
 
 function photoMark(reportMark: string): string {
   return `${reportMark}-photo`;

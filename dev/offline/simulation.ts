@@ -3,8 +3,9 @@ import { groupBy } from '@dutylane/domain/lists/group-by';
 import { pickFrom, type Random, seededRandom } from '@dutylane/domain/planner/random';
 import { type Entry, onTheirWay } from '../../app/src/stores/outbox-entry';
 import type { ApiClient, Login } from '../api-client';
+import { plainPicture } from '../plain-picture';
 import { type Fault, FaultProxy } from './fault-proxy';
-import { LIST_PATHS, randomWrite, savedMarks, smallJpeg } from './random-writes';
+import { LIST_PATHS, randomWrite, savedMarks } from './random-writes';
 import { SimulatedPhone } from './simulated-phone';
 
 const FAULTS: Fault[] = [
@@ -40,7 +41,7 @@ interface Ledger {
 }
 
 /** The lists hold marks, and should all be empty. */
-export interface Tally {
+interface Tally {
   lost: string[];
   doubled: string[];
   /** Refused although the input was valid, or although it was saved. */
@@ -68,7 +69,7 @@ async function makeWrites(
   random: Random,
 ): Promise<Ledger> {
   const vehicle = await admin.post<{ id: string }>('/vehicles', { unitNumber: '1' });
-  const setting = { phone, vehicleId: vehicle.id, jpeg: await smallJpeg(), random };
+  const setting = { phone, vehicleId: vehicle.id, jpeg: await plainPicture().toBuffer(), random };
   const ledger: Ledger = { taken: [], refused: new Map(), restarts: 0 };
 
   for (let number = 1; number <= writes; number++) {

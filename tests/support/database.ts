@@ -1,5 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import pg from 'pg';
+import { expect, onTestFinished, vi } from 'vitest';
 import {
   createDatabase,
   databaseUrlOf,
@@ -49,4 +51,27 @@ export async function tablesHolding(db, text) {
     if ((await db.$client.query(search, [text])).rowCount > 0) holding.push(tablename);
   }
   return holding;
+}
+
+/** Takes a company's lock, so that its next write stops inside its transaction until `release`. */
+export async function holdCompanyLock(databaseUrl, companyId) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query('begin');
+  await client.query('select from companies where id = $1 for update', [companyId]);
+
+  async function countWaiting() {
+    await client.query('select pg_stat_clear_snapshot()');
+    const { rowCount } = await client.query(
+      "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+    );
+    return rowCount;
+  }
+
+  return {
+    untilWritesWait: (count) =>
+      vi.waitFor(async () => expect(await countWaiting()).toBeGreaterThanOrEqual(count), 20_000),
+    release: () => client.query('commit'),
+  };
 }

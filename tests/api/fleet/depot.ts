@@ -1,5 +1,5 @@
 import { newAdmin, newColleague } from '../../support/people';
-import { addVehicle } from '../../support/records';
+import { addVehicle, itemsOf } from '../../support/records';
 
 /** A company with one person in each role, and unit 12. */
 export async function newDepot(server) {
@@ -10,4 +10,9 @@ export async function newDepot(server) {
     addVehicle(admin, { unitNumber: '12' }),
   ]);
   return { admin, manager, driver, vehicleId: vehicle.id };
+}
+
+/** The titles of a person's alerts, oldest first. */
+export async function titlesFor(person) {
+  return (await itemsOf(person, '/alerts')).map((alert) => alert.title).reverse();
 }

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { ApiClient } from '../../../dev/api-client';
+import { plainPicture } from '../../../dev/plain-picture';
 import { serverForThisFile } from '../../support/file-server';
 import { newAdmin, newColleague } from '../../support/people';
 import { addIssue, violationCodes } from '../../support/records';
@@ -13,10 +14,6 @@ beforeEach(async () => {
   ({ admin, manager, driver, vehicleId } = await newDepot(server));
   issue = await addIssue(driver, { vehicleId });
 });
-
-function picture({ width = 40, height = 30, background = 'red' } = {}) {
-  return sharp({ create: { width, height, background, channels: 3 } }).jpeg();
-}
 
 function uploadFile(bytes, person = driver) {
   const form = new FormData();
@@ -37,19 +34,19 @@ async function metadataOnceSaved(image) {
 
 describe('a saved photo', () => {
   it.each(['jpeg', 'png', 'webp'])('is a JPEG when it came as %s', async (format) => {
-    const saved = await metadataOnceSaved(picture().toFormat(format));
+    const saved = await metadataOnceSaved(plainPicture().toFormat(format));
 
     expect(saved).toMatchObject({ format: 'jpeg', width: 40, height: 30 });
   });
 
   it('is resized from 8064×6048', async () => {
-    const saved = await metadataOnceSaved(picture({ width: 8064, height: 6048 }));
+    const saved = await metadataOnceSaved(plainPicture({ width: 8064, height: 6048 }));
 
     expect(saved).toMatchObject({ width: 1600, height: 1200 });
   });
 
   it('has lost its location', async () => {
-    const located = picture().withExif({
+    const located = plainPicture().withExif({
       IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '41/1 52/1 0/1' },
     });
 
@@ -57,7 +54,7 @@ describe('a saved photo', () => {
   });
 
   it('is turned upright', async () => {
-    const sideways = picture({ width: 40, height: 30 }).withMetadata({ orientation: 6 });
+    const sideways = plainPicture({ width: 40, height: 30 }).withMetadata({ orientation: 6 });
 
     expect(await metadataOnceSaved(sideways)).toMatchObject({ width: 30, height: 40 });
   });
@@ -76,7 +73,7 @@ describe('an upload', () => {
   });
 
   it('that was cut short is refused', async () => {
-    const whole = await picture({ width: 800, height: 600 }).toBuffer();
+    const whole = await plainPicture({ width: 800, height: 600 }).toBuffer();
 
     const answer = await uploadFile(whole.subarray(0, whole.length / 2));
 
@@ -90,7 +87,7 @@ describe('an upload', () => {
   });
 
   it('of more than 64 megapixels is refused', async () => {
-    const answer = await upload(picture({ width: 8001, height: 8000 }));
+    const answer = await upload(plainPicture({ width: 8001, height: 8000 }));
 
     expect(violationCodes(answer)).toEqual(['too_many_pixels']);
   });
@@ -102,7 +99,7 @@ describe('an upload', () => {
   });
 
   it('that is sent twice at once takes one place', async () => {
-    await Promise.all([upload(picture()), upload(picture())]);
+    await Promise.all([upload(plainPicture()), upload(plainPicture())]);
 
     expect((await reloadIssue()).photoPaths).toHaveLength(1);
   });
@@ -110,30 +107,30 @@ describe('an upload', () => {
   it('may arrive after the issue is resolved', async () => {
     await manager.post(`/issues/${issue.id}/status`, { status: 'resolved' });
 
-    expect((await upload(picture())).status).toBe(201);
+    expect((await upload(plainPicture())).status).toBe(201);
   });
 
   it('to a colleague’s report is refused to a driver', async () => {
     const colleague = await newColleague(admin);
 
-    expect((await upload(picture(), colleague)).body.code).toBe('not_allowed');
+    expect((await upload(plainPicture(), colleague)).body.code).toBe('not_allowed');
   });
 });
 
 describe('a report with three photos', () => {
   beforeEach(async () => {
-    for (const background of ['red', 'green', 'blue']) await upload(picture({ background }));
+    for (const background of ['red', 'green', 'blue']) await upload(plainPicture({ background }));
   });
 
   it('refuses a fourth, and keeps the three', async () => {
-    const answer = await upload(picture({ background: 'black' }));
+    const answer = await upload(plainPicture({ background: 'black' }));
 
     expect(violationCodes(answer)).toEqual(['too_many_photos']);
     expect((await reloadIssue()).photoPaths).toHaveLength(3);
   });
 
   it('accepts a retry of the third', async () => {
-    const answer = await upload(picture({ background: 'blue' }));
+    const answer = await upload(plainPicture({ background: 'blue' }));
 
     expect(answer.body.photoPaths).toHaveLength(3);
   });
@@ -141,14 +138,14 @@ describe('a report with three photos', () => {
 
 describe('a photo’s address', () => {
   it('serves another driver while the issue is open', async () => {
-    const path = await pathOnceSaved(picture());
+    const path = await pathOnceSaved(plainPicture());
     const colleague = await newColleague(admin);
 
     expect((await colleague.send('GET', path)).status).toBe(200);
   });
 
   it('does not serve another driver once the issue is resolved', async () => {
-    const path = await pathOnceSaved(picture());
+    const path = await pathOnceSaved(plainPicture());
     const colleague = await newColleague(admin);
 
     await manager.post(`/issues/${issue.id}/status`, { status: 'resolved' });
@@ -157,14 +154,14 @@ describe('a photo’s address', () => {
   });
 
   it('does not serve another company', async () => {
-    const path = await pathOnceSaved(picture());
+    const path = await pathOnceSaved(plainPicture());
     const outsider = await newAdmin(server);
 
     expect((await outsider.send('GET', path)).status).toBe(404);
   });
 
   it('does not serve someone who is signed out', async () => {
-    const path = await pathOnceSaved(picture());
+    const path = await pathOnceSaved(plainPicture());
 
     expect((await new ApiClient(server.url).send('GET', path)).status).toBe(401);
   });

@@ -4,6 +4,7 @@ import { serverForThisFile } from '../../support/file-server';
 import { newAdmin, newColleague } from '../../support/people';
 import { addVehicle, itemsOf } from '../../support/records';
 import { startServer } from '../../support/server';
+import { titlesFor } from './depot';
 
 const server = await serverForThisFile();
 
@@ -20,11 +21,6 @@ const setDueIn = ({ id }, days) =>
 function checkOnDay(day) {
   server.clock.set(`${inDays(day)}T15:00:00Z`);
   return server.runJobs();
-}
-
-/** Oldest first. */
-async function titlesFor(person) {
-  return (await itemsOf(person, '/alerts')).map((alert) => alert.title).reverse();
 }
 
 describe('a due date that the check sees for the first time', () => {

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { serverForThisFile } from '../../support/file-server';
 import { addIssue, addShift, itemsOf, shiftInput, violationCodes } from '../../support/records';
-import { newDepot } from './depot';
+import { newDepot, titlesFor } from './depot';
 
 const server = await serverForThisFile();
 
@@ -14,7 +14,6 @@ const act = (action, body) => manager.send('POST', `/vehicles/${vehicleId}/${act
 const statusNow = async () => (await manager.get(`/vehicles/${vehicleId}`)).status;
 const reportUnsafe = (person) => addIssue(person, { vehicleId, severity: 'high' });
 const resolve = (issue) => manager.post(`/issues/${issue.id}/status`, { status: 'resolved' });
-const titlesFor = async (person) => (await itemsOf(person, '/alerts')).map((alert) => alert.title);
 
 describe('a report', () => {
   it.each([

@@ -1,25 +1,18 @@
 /** The production build, run as an operator runs it. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
-import { build } from 'vite';
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { ApiClient } from '../../../dev/api-client';
-import { createEmptyDatabase, createTestDatabase } from '../../support/database';
+import { openDatabaseRelay } from '../../../dev/database-relay';
+import { createEmptyDatabase, createTestDatabase, holdCompanyLock } from '../../support/database';
 import { newAdmin } from '../../support/people';
+import { buildForThisFile } from '../../support/server-build';
 import { resetPassword } from '../sign-in/forms';
-import { holdCompanyLock, openDatabaseLink } from './database-link';
 
-const SERVER_FOLDER = fileURLToPath(new URL('../../../server', import.meta.url));
-// A build reads the migrations beside it. This one leaves server/dist alone, which may be serving.
-const buildFolder = await mkdtemp(`${SERVER_FOLDER}/.test-build-`);
-
+const buildFolder = await buildForThisFile();
 const database = await createTestDatabase();
-beforeAll(() => build({ root: SERVER_FOLDER, logLevel: 'silent', build: { outDir: buildFolder } }));
-afterAll(() => rm(buildFolder, { recursive: true }));
 afterAll(database.drop);
 
 function launch(args, env) {
@@ -70,11 +63,11 @@ describe('npm start', () => {
   });
 
   it('stops with one line when the database cannot be reached', async () => {
-    const link = await openDatabaseLink(database.url);
-    onTestFinished(() => link.close());
-    link.cut();
+    const relay = await openDatabaseRelay(database.url);
+    onTestFinished(() => relay.close());
+    relay.cut();
 
-    const result = await runToEnd(['main.js'], { DATABASE_URL: link.url });
+    const result = await runToEnd(['main.js'], { DATABASE_URL: relay.url });
 
     expect(result).toMatchObject({
       exitCode: 1,

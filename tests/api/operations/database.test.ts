@@ -10,11 +10,12 @@ import {
 } from '../../../server/src/database/tables/accounts';
 import { invites } from '../../../server/src/database/tables/team';
 import { migrateDatabase } from '../../../server/src/migrate';
+import { atOnce } from '../../support/at-once';
 import { createEmptyDatabase, createTestDatabase } from '../../support/database';
 import { newAdmin, newColleague } from '../../support/people';
 import { addShift } from '../../support/records';
 import { startServer } from '../../support/server';
-import { atOnce, newCode } from '../sign-in/forms';
+import { newCode } from '../sign-in/forms';
 
 async function serverOn(database) {
   onTestFinished(database.drop);

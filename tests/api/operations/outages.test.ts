@@ -1,27 +1,28 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { openDatabaseRelay } from '../../../dev/database-relay';
 import { inTransaction, openDatabase } from '../../../server/src/database/database';
 import { isUnavailable } from '../../../server/src/database/errors';
-import { createTestDatabase } from '../../support/database';
+import { atOnce } from '../../support/at-once';
+import { createTestDatabase, holdCompanyLock } from '../../support/database';
 import { newAdmin } from '../../support/people';
 import { addVehicle, itemsOf } from '../../support/records';
 import { startServer } from '../../support/server';
-import { atOnce, BROWSER, postForm } from '../sign-in/forms';
-import { holdCompanyLock, openDatabaseLink } from './database-link';
+import { BROWSER, postForm } from '../sign-in/forms';
 
 const database = await createTestDatabase();
 afterAll(database.drop);
 
 const UNAVAILABLE = { status: 503, body: { code: 'unavailable' } };
 
-let link, server, admin;
+let relay, server, admin;
 beforeEach(async () => {
-  link = await openDatabaseLink(database.url);
-  server = await startServer(link.url);
+  relay = await openDatabaseRelay(database.url);
+  server = await startServer(relay.url);
   admin = await newAdmin(server);
 });
 afterEach(async () => {
   await server.stop();
-  link.close();
+  relay.close();
 });
 
 const addUnit12 = () =>
@@ -29,25 +30,25 @@ const addUnit12 = () =>
 
 describe('while the database is away', () => {
   it('fails the health check', async () => {
-    link.cut();
+    relay.cut();
 
     expect(await admin.send('GET', '/health')).toMatchObject(UNAVAILABLE);
   });
 
   it('answers 503 and not 401, which would sign the phone out', async () => {
-    link.cut();
+    relay.cut();
 
     expect(await admin.send('GET', '/me')).toMatchObject(UNAVAILABLE);
   });
 
   it('answers 503 when nothing listens at its address', async () => {
-    link.close();
+    relay.close();
 
     for (const answer of await atOnce(10, addUnit12)) expect(answer).toMatchObject(UNAVAILABLE);
   });
 
   it('shows a browser the sign-in form again', async () => {
-    link.cut();
+    relay.cut();
 
     const page = await postForm(server, '/auth/sign-in', admin.login, BROWSER);
 
@@ -59,13 +60,13 @@ describe('while the database is away', () => {
     const answer = addUnit12();
     await lock.untilWritesWait(1);
 
-    link.cut();
+    relay.cut();
 
     expect(await answer).toMatchObject(UNAVAILABLE);
   });
 
   it('logs a job that fails, and carries on', async () => {
-    link.cut();
+    relay.cut();
 
     await server.runJobs();
 
@@ -75,17 +76,17 @@ describe('while the database is away', () => {
 
 describe('the pool', () => {
   async function poolOfOne({ maxSilenceMs } = {}) {
-    const db = openDatabase({ databaseUrl: link.url, poolSize: 1 }, maxSilenceMs);
+    const db = openDatabase({ databaseUrl: relay.url, poolSize: 1 }, maxSilenceMs);
     onTestFinished(() => db.$client.end());
     await db.execute('select 1');
     return db;
   }
 
   it('saves a retried write once the database is back', async () => {
-    link.cut();
+    relay.cut();
     await addUnit12();
 
-    link.mend();
+    relay.mend();
 
     await expect.poll(async () => (await addUnit12()).status, { timeout: 20_000 }).toBe(201);
     expect(await itemsOf(admin, '/vehicles')).toHaveLength(1);
@@ -93,8 +94,8 @@ describe('the pool', () => {
 
   it('replaces a connection that was lost just as a transaction began', async () => {
     const db = await poolOfOne();
-    link.cut();
-    link.mend();
+    relay.cut();
+    relay.mend();
 
     await expect(inTransaction(db, (tx) => tx.execute('select 1'))).rejects.toSatisfy(
       isUnavailable,
@@ -119,7 +120,7 @@ describe('the pool', () => {
   it('gives up on a connection that has gone silent', async () => {
     const db = await poolOfOne({ maxSilenceMs: 2000 });
 
-    link.silence();
+    relay.silence();
 
     await expect(db.execute('select 1')).rejects.toSatisfy(isUnavailable);
   });

@@ -1,5 +1,7 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { ApiClient } from '../../../dev/api-client';
+import { atOnce, statusesOf } from '../../support/at-once';
+import { holdCompanyLock } from '../../support/database';
 import { serverForThisFile } from '../../support/file-server';
 import { newAccount, newAdmin, newColleague } from '../../support/people';
 import {
@@ -12,8 +14,6 @@ import {
   shiftInput,
 } from '../../support/records';
 import { startServer } from '../../support/server';
-import { atOnce, statusesOf } from '../sign-in/forms';
-import { holdCompanyLock } from './database-link';
 
 const first = await serverForThisFile();
 const second = await startServer(first.databaseUrl, { clock: first.clock });

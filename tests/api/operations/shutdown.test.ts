@@ -1,11 +1,10 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { PushFake } from '../../../dev/push-fake';
-import { createTestDatabase } from '../../support/database';
+import { atOnce } from '../../support/at-once';
+import { createTestDatabase, holdCompanyLock } from '../../support/database';
 import { newAdmin } from '../../support/people';
 import { addIssue, addMember, addVehicle } from '../../support/records';
 import { startServer } from '../../support/server';
-import { atOnce } from '../sign-in/forms';
-import { holdCompanyLock } from './database-link';
 
 /** Like the relay's gateway, it cannot send without the database. */
 class PushThatQueries extends PushFake {

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { plainPicture } from '../../../dev/plain-picture';
 import { newAdmin, newColleague } from '../../support/people';
 import {
   addExpense,
@@ -12,9 +12,7 @@ import {
   typeOf,
 } from '../../support/records';
 
-const JPEG = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
-  .jpeg()
-  .toBuffer();
+const JPEG = await plainPicture().toBuffer();
 
 export function photoForm() {
   const form = new FormData();

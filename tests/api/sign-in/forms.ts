@@ -37,9 +37,3 @@ export async function isSignedIn(person) {
 export function resetPassword(server, { email, code, newPassword = NEW_PASSWORD }) {
   return postForm(server, '/auth/reset', { email, code, newPassword });
 }
-
-export function atOnce(count, action) {
-  return Promise.all(Array.from({ length: count }, (_, index) => action(index)));
-}
-
-export const statusesOf = (answers) => answers.map((answer) => answer.status).sort();

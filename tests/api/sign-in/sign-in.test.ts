@@ -1,20 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ApiClient } from '../../../dev/api-client';
+import { atOnce, statusesOf } from '../../support/at-once';
 import { tablesHolding } from '../../support/database';
 import { serverForThisFile } from '../../support/file-server';
 import { newAccount } from '../../support/people';
 import { violationCodes } from '../../support/records';
-import {
-  atOnce,
-  canSignIn,
-  exchange,
-  NEW_PASSWORD,
-  newCode,
-  postForm,
-  statusesOf,
-  WRONG_PASSWORD,
-} from './forms';
+import { canSignIn, exchange, NEW_PASSWORD, newCode, postForm, WRONG_PASSWORD } from './forms';
 
 const server = await serverForThisFile();
 
@@ -85,6 +77,9 @@ describe('creating an account', () => {
     'aaaaaaaaaaaa',
     'dutylane2027',
     'password123456789',
+    'Password@1234',
+    'Password123!!',
+    '123456password',
     'abcdefghijkl',
     'qwertyuiopasdfgh',
     '12345678901234567890',

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@dutylane/domain/calendar/dates';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { Throttle } from '../../../server/src/sign-in/throttle';
+import { atOnce } from '../../support/at-once';
 import { serverForThisFile } from '../../support/file-server';
 import { newAccount, newAdmin, newColleague } from '../../support/people';
 import { startServer } from '../../support/server';
-import { atOnce, canSignIn, NEW_PASSWORD, postForm, resetPassword, WRONG_PASSWORD } from './forms';
+import { canSignIn, NEW_PASSWORD, postForm, resetPassword, WRONG_PASSWORD } from './forms';
 
 const server = await serverForThisFile();
 

@@ -1,8 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
-import { MemoryStorage } from '../../../dev/offline/memory-storage';
-import { Cache } from './cache';
-import { OutboxEntries } from './outbox-entries';
-import { Shelf } from './storage';
+import { Cache } from '../../app/src/stores/cache';
+import { OutboxEntries } from '../../app/src/stores/outbox-entries';
+import { Shelf } from '../../app/src/stores/storage';
+import { MemoryStorage } from '../../dev/offline/memory-storage';
 
 const answer = (data) => ({ ok: true, data, text: JSON.stringify(data) });
 const failure = (status) => ({ ok: false, status, problem: { code: 'failed' } });
@@ -12,7 +12,8 @@ const dataAt = (cache, path) => cache.saved.get(path)?.data;
 
 async function openCache(storage = new MemoryStorage()) {
   const send = vi.fn().mockResolvedValue(failure(null));
-  const cache = new Cache(new Shelf(storage, 'cache:'), send);
+  const shelves = { answers: new Shelf(storage, 'cache:'), landed: new Shelf(storage, 'landed:') };
+  const cache = new Cache(shelves, send);
   await cache.load();
   return { cache, storage, send };
 }
@@ -95,6 +96,49 @@ describe('reading', () => {
     const cache = await afterRestart(storage);
 
     expect(dataAt(cache, '/shifts')).toBeUndefined();
+  });
+});
+
+describe('accepted changes', () => {
+  const changeOf = (note) => ({ subject: 'request', id: '1', value: { note } });
+  const landedIn = (cache) => cache.store.getState().landed;
+
+  test('are older than an answer that comes after a restart', async () => {
+    const before = await openCache();
+    before.cache.noteLanded(changeOf('sent'));
+    const cache = await afterRestart(before.storage);
+
+    cache.record('/timeoff', answer('fresh'));
+
+    expect(cache.saved.get('/timeoff').stamp).toBeGreaterThan(landedIn(cache)[0].stamp);
+  });
+
+  test('count towards the 3 MB', async () => {
+    const { cache, storage } = await openCache();
+    readWeeks(cache, 40, answerOfBytes(90_000));
+
+    for (let count = 0; count < 20; count++) cache.noteLanded(changeOf('x'.repeat(30_000)));
+
+    expect(storage.bytes).toBeLessThan(3_000_000);
+  });
+
+  test('go with a wipe', async () => {
+    const { cache, storage } = await openCache();
+    cache.noteLanded(changeOf('private'));
+
+    await cache.wipe();
+
+    expect(storage.bytes).toBe(0);
+  });
+
+  test('are forgotten under a new role', async () => {
+    const { cache, storage } = await openCache();
+    cache.record('/me', identityAs('admin'));
+    cache.noteLanded(changeOf('private'));
+
+    cache.record('/me', identityAs('driver'));
+
+    expect(landedIn(await afterRestart(storage))).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { MemoryDevice } from '../../../dev/offline/memory-device';
-import { Connection } from './connection';
+import { Connection } from '../../app/src/stores/connection';
+import { MemoryDevice } from '../../dev/offline/memory-device';
 
 vi.useFakeTimers();
 
