@@ -9,6 +9,7 @@ import type { ImportOptions } from './import';
 import { type Digest, importKeyOf, rowKeyIn, transactionKeyIn } from './import-key';
 import type { Objection, Plan } from './plan';
 import type { ReadRow } from './read-rows';
+import { remembering } from './remembering';
 import { Units } from './units';
 
 export interface Purchase extends Pick<
@@ -109,6 +110,8 @@ export function* planExpenses(
   digest: Digest,
 ): Work<ExpensePlan> {
   const units = new Units(books.fleet);
+  const findVehicle = remembering((unitNumber) => vehicleNamed(unitNumber, units));
+  const digestOnce = remembering(digest);
   const chosenVehicle = books.fleet.find((vehicle) => vehicle.id === options.vehicleId);
   const otherCurrency = soleOtherCurrency(rows, books.currency);
 
@@ -116,7 +119,7 @@ export function* planExpenses(
   const objections: Objection[] = [];
   for (const read of rows) {
     const { unitNumber = '' } = read.values;
-    const vehicle = unitNumber ? vehicleNamed(unitNumber, units) : chosenVehicle;
+    const vehicle = unitNumber ? findVehicle(unitNumber) : chosenVehicle;
     const wrongCurrency = objectionToCurrency(read, books.currency, otherCurrency);
     if (!vehicle) {
       const message = unknownUnit(unitNumber, units);
@@ -124,7 +127,7 @@ export function* planExpenses(
     } else if (wrongCurrency) {
       objections.push(wrongCurrency);
     } else {
-      candidates.push(candidateOf(read, vehicle, options, digest));
+      candidates.push(candidateOf(read, vehicle, options, digestOnce));
     }
     yield;
   }

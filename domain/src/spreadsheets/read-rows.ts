@@ -2,6 +2,7 @@ import { PLACEHOLDER, Unreadable } from './cells';
 import type { SheetRow } from './header';
 import type { ImportProblem } from './import';
 import type { Layout, MatchedColumn } from './layout';
+import { remembering } from './remembering';
 import { faultOfRow } from './row-faults';
 
 /** A row whose every cell could be read. An empty cell gives no value at all. */
@@ -20,15 +21,6 @@ function readCell(text: string, column: MatchedColumn): unknown {
   return standsForEmpty ? undefined : value;
 }
 
-/** Dates, units and vendors come up again and again, so each distinct text is read once. */
-function rememberingReader(column: MatchedColumn): (text: string) => unknown {
-  const known = new Map<string, unknown>();
-  return (text) => {
-    if (!known.has(text)) known.set(text, readCell(text, column));
-    return known.get(text);
-  };
-}
-
 /** Takes a file's rows one at a time, and sorts them into good rows and problems. */
 export class RowReader<Values> {
   readonly rows: ReadRow<Values>[] = [];
@@ -37,7 +29,10 @@ export class RowReader<Values> {
   private readonly requiredIndexes;
 
   constructor(private readonly layout: Layout) {
-    this.readers = layout.columns.map((column) => ({ column, read: rememberingReader(column) }));
+    this.readers = layout.columns.map((column) => ({
+      column,
+      read: remembering((text) => readCell(text, column)),
+    }));
     this.requiredIndexes = layout.columns.filter((each) => each.required).map((each) => each.index);
   }
 
