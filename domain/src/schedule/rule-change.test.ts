@@ -79,6 +79,32 @@ it('cancels a shift whose new times would overlap the one left alone today', () 
   expect(cancelled).toEqual([tomorrow]);
 });
 
+describe('the weekly limit', () => {
+  function changeAtLimit(maxHoursPerWeek, edit, shifts) {
+    const drivers = [driver('ana', { maxHoursPerWeek })];
+    return planRuleChange(
+      rule(),
+      shifts,
+      rosterWith({ rules: [rule(edit)], drivers, shifts }),
+      NOW,
+    );
+  }
+
+  it('cancels no shift of a driver already over it when the move adds no hours', () => {
+    const later = { startTime: '07:00', endTime: '15:00' };
+
+    expect(changeAtLimit(6, later, [generated()]).cancelled).toEqual([]);
+  });
+
+  it('cancels a Sunday night that moves an hour into a full week', () => {
+    const night = { startTime: '22:00', endTime: '06:00' };
+    const [sunday, monday] = [generated({ ...night, date: '2027-06-06' }), generated(night)];
+    const later = { weekdays: [0, 1], startTime: '23:00', endTime: '07:00' };
+
+    expect(changeAtLimit(14, later, [sunday, monday]).cancelled).toEqual([sunday]);
+  });
+});
+
 describe('five drivers who each work all 40 of their hours, Monday to Friday', () => {
   const driverUids = [...'ABCDE'];
   const dates = datesIn({ from: '2027-06-07', to: '2027-06-11' });

@@ -3,9 +3,10 @@ import { isSameSpan } from '../calendar/span';
 import { groupBy } from '../lists/group-by';
 import type { Duty, Roster, RosterDriver } from './roster';
 import type { Rule } from './rule';
-import { checkShift, vehicleFits } from './rulebook';
+import { checkShift, type ShiftViolation, vehicleFits } from './rulebook';
 import type { Shift } from './shift';
 import type { Slot } from './slots';
+import { addsToAWeek } from './timing';
 
 export interface RuleChange {
   moved: { shift: Shift; duty: Duty }[];
@@ -42,12 +43,16 @@ export function planRuleChange(
   const generated = futureShifts.filter((shift) => !shift.pinned);
   for (const shift of generated) roster.remove(roster.dutyOf(shift.id));
 
-  // Shifts that keep their times go back first, so that those that move are checked against them.
+  // Shifts that are spared a check go back first, so that the others are checked against them.
   const claims = generated.flatMap((shift) => claimOf(shift, before, roster, now) ?? []);
   const staying = claims.filter((claim) => claim.keepsItsTimes);
   const moving = claims.filter((claim) => !claim.keepsItsTimes);
+  const addingNoHours = moving.filter((claim) => !addsHours(claim));
   const stayed = putBackInRounds(staying, before, roster);
-  const moved = putBackInRounds(moving, before, roster);
+  const moved = new Map([
+    ...putBackInRounds(addingNoHours, before, roster),
+    ...putBackInRounds(moving.filter(addsHours), before, roster),
+  ]);
 
   for (const shift of generated) {
     const duty = moved.get(shift);
@@ -64,6 +69,10 @@ function claimOf(shift: Shift, before: Rule, roster: Roster, now: Date): Claim |
 
   const keepsItsTimes = isSameSpan(slot.when, duty.when) || slot.when.start <= now.getTime();
   return { shift, duty, driver: roster.driver(duty.driverUid), slot, keepsItsTimes };
+}
+
+function addsHours({ duty, slot }: Claim): boolean {
+  return addsToAWeek(duty.when, slot.when);
 }
 
 /**
@@ -118,7 +127,9 @@ function dutyAfterChange(claim: Claim, before: Rule, roster: Roster): Duty | nul
   if (keepsItsTimes) return duty;
 
   const moved = { ...duty, when: slot.when, vehicleId: null };
-  if (checkShift(moved, roster).some(({ code }) => code !== 'max_drivers')) return null;
+  const isCausedByMove = ({ code }: ShiftViolation): boolean =>
+    code === 'weekly_hours' ? addsHours(claim) : code !== 'max_drivers';
+  if (checkShift(moved, roster).some(isCausedByMove)) return null;
   const keepsVehicle = duty.vehicleId !== null && vehicleFits(duty.vehicleId, moved, roster);
   return keepsVehicle ? { ...moved, vehicleId: duty.vehicleId } : moved;
 }
