@@ -229,6 +229,23 @@ describe('a short slot', () => {
     expect(shortSlots).toMatchObject([{ ruleId: 'night', gaps: [{ startTime: '14:00' }] }]);
   });
 
+  it('is not hidden by a night shift that runs into its driver’s day off', () => {
+    const night = shift({
+      driverUid: 'A',
+      date: '2027-06-06',
+      startTime: '23:00',
+      endTime: '08:00',
+    });
+
+    const { shortSlots } = plan({
+      rules: [ruleFor('A', 1, 1, { ...ON_MONDAY, endTime: '08:00' })],
+      shifts: [night],
+      absences: [away('A', MONDAY)],
+    });
+
+    expect(shortSlots).toMatchObject([{ covered: 0, why: '1 on time off' }]);
+  });
+
   it('is not reported when another rule’s drivers cover all of it', () => {
     const within = ruleFor('', 1, 1, { id: 'within', startTime: '08:00', endTime: '12:00' });
 

@@ -61,11 +61,12 @@ export function* findShortSlots(
   obstacles: Obstacles,
 ): Work<ShortSlot[]> {
   const crews = crewsOf(roster);
+  const absences = [...roster.drivers.values()].flatMap((driver) => driver.absences);
   const shortSlots: ShortSlot[] = [];
   for (const slot of slots) {
     yield;
     if (workingIn(slot, roster).length >= slot.rule.minDrivers) continue;
-    const coverage = coverageOf(slot, crews, roster.timezone);
+    const coverage = coverageOf(slot, crews, roster.timezone, absences);
     if (healthOf(coverage) === 'healthy') continue;
     shortSlots.push({ ...coverage, why: whyShort(slot, roster, obstacles) });
   }

@@ -1,13 +1,18 @@
 /** A shift can hold a seat in a slot without being the rule's own, and without overlapping it. */
 import { overlaps } from '../calendar/span';
-import type { Roster } from '../schedule/roster';
+import type { Roster, RosterDriver } from '../schedule/roster';
 import type { Slot } from '../schedule/slots';
+import { keepsFrom } from '../time-off/absence';
+
+/** As in coverage, a night shift that runs into its driver's day off does not count for that day. */
+function isOnDuty({ duties, absences }: RosterDriver, slot: Slot): boolean {
+  const hasDayOff = absences.some((absence) => !absence.hours && keepsFrom(absence, slot.when));
+  return !hasDayOff && duties.some(({ when }) => overlaps(when, slot.when));
+}
 
 /** The drivers seated in the slot who are on duty during it. */
 export function workingIn(slot: Slot, roster: Roster): string[] {
-  return roster
-    .seatedIn(slot)
-    .filter((uid) => roster.driver(uid).duties.some(({ when }) => overlaps(when, slot.when)));
+  return roster.seatedIn(slot).filter((uid) => isOnDuty(roster.driver(uid), slot));
 }
 
 /** Whether the driver has a shift that was made for the slot, whatever its hours are now. */
