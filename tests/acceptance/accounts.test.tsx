@@ -27,14 +27,24 @@ beforeEach(async () => {
 });
 
 describe('signing in', () => {
-  it('shows a spinner while the server is silent, and offers Retry after 15 seconds', async () => {
+  async function signInToSilentServer() {
     phone.network.state = 'silent';
     phone.openApp(server.url);
-
     await tap('Sign in');
+  }
+
+  it('shows a spinner while the server is silent', async () => {
+    await signInToSilentServer();
+
     await waitSeconds(14);
+
     expect(await see('Sign in')).toHaveProperty('busy', true);
-    await waitSeconds(1);
+  });
+
+  it('offers Retry in place of the spinner after 15 seconds', async () => {
+    await signInToSilentServer();
+
+    await waitSeconds(15);
 
     await see('Retry');
     expect(await see('Sign in')).toHaveProperty('busy', false);

@@ -1,3 +1,4 @@
+/** The product's twelve acceptance checks. */
 import { tones } from '../../app/src/theme';
 import { newAccount, newAdmin, newColleague } from '../support/people';
 import {

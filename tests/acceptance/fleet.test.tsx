@@ -6,8 +6,10 @@ import {
   goTo,
   namesOf,
   openAppAs,
+  pick,
   see,
   seeAll,
+  seeNo,
   serverForThisFile,
   setDate,
   tap,
@@ -47,21 +49,45 @@ describe('the Fleet list', () => {
     expect(first.words).toContain('Unit 30');
     expect(first.colors).toContain(tones.bad.text);
   });
+
+  it('is searched by plate', async () => {
+    await addVehicle(admin, { unitNumber: '30', plate: 'KX 4471' });
+    await openAppAs(admin);
+    await tap('Fleet');
+
+    await type('Search', 'kx 44');
+
+    await seeNo('Unit 12');
+    await see('Unit 30');
+  });
 });
 
-it('shows a driver today’s vehicle first, and what is already reported on it', async () => {
-  const ana = await newColleague(admin);
-  const todays = await addVehicle(admin, { unitNumber: '30' });
-  await addShift(admin, { driverUid: ana.uid, date: '2027-06-01', vehicleId: todays.id });
-  await addIssue(admin, { vehicleId: todays.id, category: 'lights' });
-  await openAppAs(ana);
+describe('a driver with a shift today', () => {
+  let ana;
+  let todaysVehicle;
+  beforeEach(async () => {
+    ana = await newColleague(admin);
+    todaysVehicle = await addVehicle(admin, { unitNumber: '30' });
+    await addShift(admin, { driverUid: ana.uid, date: '2027-06-01', vehicleId: todaysVehicle.id });
+  });
 
-  await tap('Vehicles');
+  it('sees its vehicle first', async () => {
+    await openAppAs(ana);
 
-  const [first] = await seeAll(/^Unit \d/);
-  expect(first.words).toContain('Unit 30');
-  await tap('Report an issue');
-  await see('Already reported: Lights');
+    await tap('Vehicles');
+
+    const [first] = await seeAll(/^Unit \d/);
+    expect(first.words).toContain('Unit 30');
+  });
+
+  it('sees what is already reported on its vehicle before reporting', async () => {
+    await addIssue(admin, { vehicleId: todaysVehicle.id, category: 'lights' });
+    await openAppAs(ana);
+
+    await goTo('Vehicles', 'Report an issue');
+
+    await see('Already reported: Lights');
+  });
 });
 
 describe('a vehicle', () => {
@@ -73,6 +99,17 @@ describe('a vehicle', () => {
     await see('No open issues.');
     await see(/Tap Add expense/);
     await see('Resolved issues will show here.');
+  });
+
+  it('shows the costs of the year that is picked', async () => {
+    await addExpense(admin, { vehicleId: vehicle.id, date: '2026-12-31', amountCents: 75_00 });
+    await addExpense(admin, { vehicleId: vehicle.id, date: '2027-01-01', amountCents: 450_00 });
+    await openAppAs(admin);
+    await goTo('Fleet', 'Unit 12');
+
+    await tap('Previous year');
+
+    await see('Total for 2026', '$75.00');
   });
 
   it('has a date renewed in one step', async () => {
@@ -161,6 +198,21 @@ describe('an issue', () => {
     await see('Total for 2027', '$2,310.40');
     await see('Take out of service');
   });
+});
+
+it('links an expense to the issue that is picked', async () => {
+  const issue = await addIssue(admin, { vehicleId: vehicle.id, description: 'Pedal goes soft' });
+  await addIssue(admin, { vehicleId: vehicle.id, description: 'Handbrake slips' });
+  await addExpense(admin, { vehicleId: vehicle.id, amountCents: 450_00 });
+  await openAppAs(admin);
+  await goTo('Fleet', 'All expenses', 'Repair · $450.00');
+
+  await pick('Linked issue', 'Pedal goes soft');
+  await tap('Save expense');
+
+  await see('Total for 2027');
+  await seeNo('Queued');
+  expect(await itemsOf(admin, '/expenses')).toMatchObject([{ issueId: issue.id }]);
 });
 
 describe('an expense', () => {

@@ -35,8 +35,6 @@ describe('with 500 drivers and 500 vehicles', () => {
     ['Find cover', ['Find cover'], DRIVER],
     ['the driver picker', ['Add shift', 'Driver'], DRIVER],
     ['a rule’s drivers', ['Recurring rules', 'Add rule', 'Drivers'], DRIVER],
-    ['Fleet', ['Fleet'], VEHICLE],
-    ['the vehicle picker', ['Add shift', 'Vehicle'], VEHICLE],
   ])('%s mounts at most 40 rows', async (_list, way, row) => {
     await openAppAs(admin);
 
@@ -52,14 +50,37 @@ describe('with 500 drivers and 500 vehicles', () => {
 
     expect((await seeAll(VEHICLE)).length).toBeLessThanOrEqual(MOST_ROWS);
   });
+});
 
-  it('search reaches the last vehicle', async () => {
-    await openAppAs(admin);
-    await tap('Fleet');
+describe('with 4,004 vehicles', () => {
+  const LISTS = [
+    ['Fleet', ['Fleet']],
+    ['the vehicle picker', ['Add shift', 'Vehicle']],
+  ];
 
-    await type('Search', '600');
+  let cityAdmin;
+  beforeAll(async () => {
+    cityAdmin = await newAdmin(server);
+    const units = Array.from({ length: 4004 }, (_, index) => index + 1);
+    await importFile(cityAdmin, 'vehicles', lines('Unit', ...units));
+  });
 
-    await see('Unit 600');
+  it.each(LISTS)('%s mounts at most 40 rows', async (_list, way) => {
+    await openAppAs(cityAdmin);
+
+    await goTo(...way);
+
+    expect((await seeAll(VEHICLE)).length).toBeLessThanOrEqual(MOST_ROWS);
+  });
+
+  it.each(LISTS)('%s finds the last one by search', async (_list, way) => {
+    await openAppAs(cityAdmin);
+    await goTo(...way);
+
+    await type('Search', '4004');
+
+    await see('Unit 4004');
+    expect(await seeAll(VEHICLE)).toHaveLength(1);
   });
 });
 

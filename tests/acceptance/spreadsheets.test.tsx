@@ -26,6 +26,17 @@ async function pickFile(...rows) {
 }
 
 describe('an import', () => {
+  it('gives a sample file through the share sheet', async () => {
+    await openAppAs(admin);
+    await goTo('Fleet', 'Import vehicles');
+
+    await tap('Get a sample file');
+
+    expect(phone.device.files.shared).toEqual([
+      { name: 'sample-vehicles.csv', text: expect.stringContaining('Unit number,Plate') },
+    ]);
+  });
+
   it('shows its columns, counts and problems, and saves nothing yet', async () => {
     await openAppAs(admin);
     await goTo('Fleet', 'Import vehicles');

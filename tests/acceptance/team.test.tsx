@@ -1,10 +1,11 @@
 import { newAccount, newAdmin, newColleague } from '../support/people';
-import { addMember } from '../support/records';
+import { addMember, addVehicle } from '../support/records';
 import {
   choose,
   goTo,
   openAppAs,
   phone,
+  pick,
   see,
   seeNo,
   seeScreen,
@@ -42,6 +43,29 @@ describe('the team', () => {
 
     await see('Weekly limit', '37.5 h');
     await see('Fleet manager');
+  });
+
+  it('shows the work week that is set for a member', async () => {
+    await addMember(admin);
+    await openAppAs(admin);
+    await goTo('Team', 'Ben Okafor', 'Edit');
+
+    await goTo('Work week: Tuesday', 'Work week: Saturday', 'Save member');
+
+    await see('Work week', 'Tue, Sat');
+  });
+
+  it('shows the usual vehicle that is set for a member', async () => {
+    await addMember(admin);
+    await addVehicle(admin, { unitNumber: '12' });
+    await openAppAs(admin);
+    await goTo('Team', 'Ben Okafor', 'Edit');
+
+    await pick('Usual vehicle', 'Unit 12');
+    await tap('Save member');
+
+    await seeNo('Save member');
+    await see('Usual vehicle', 'Unit 12');
   });
 
   it('lets a deactivated member be reactivated', async () => {

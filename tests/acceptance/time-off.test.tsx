@@ -33,9 +33,9 @@ beforeEach(async () => {
   ana = await newColleague(admin);
 });
 
-async function allowAnaVacation(hours) {
+async function allowAnaVacation(hours, year = 2027) {
   const typeId = (await typeOf(admin, 'vacation')).id;
-  await admin.put(`/members/${ana.uid}/allowance`, { typeId, year: 2027, hours });
+  await admin.put(`/members/${ana.uid}/allowance`, { typeId, year, hours });
 }
 
 describe('the request form', () => {
@@ -57,13 +57,20 @@ describe('the request form', () => {
     await see('Tue, Jun 8, 06:00–14:00');
   });
 
-  it('shows an overdrawn balance in red, and still sends', async () => {
+  it('shows an overdrawn balance in red', async () => {
     await allowAnaVacation(16);
 
     await askForMondayToWednesday();
 
     expect((await see('16 h → -8 h')).colors).toContain(tones.bad.text);
+  });
+
+  it('sends a request that overdraws the balance', async () => {
+    await allowAnaVacation(16);
+    await askForMondayToWednesday();
+
     await tap('Send request');
+
     await see('Vacation', 'Pending');
   });
 
@@ -165,6 +172,31 @@ describe('the admin’s list', () => {
 
     await seeNo('Ana Ruiz', 'Vacation');
     await see('Ana Ruiz', 'Sick');
+  });
+});
+
+describe('next year’s hours', () => {
+  beforeEach(async () => {
+    await allowAnaVacation(40, 2027);
+    await allowAnaVacation(80, 2028);
+  });
+
+  it('show in a driver’s balances once that year is picked', async () => {
+    await openAppAs(ana);
+    await tap('Time Off');
+
+    await tap('Next year');
+
+    await see('Vacation', '80 of 80 h left');
+  });
+
+  it('show in a member’s allowances once that year is picked', async () => {
+    await openAppAs(admin);
+    await goTo('Team', 'Ana Ruiz', 'Allowances');
+
+    await tap('Next year');
+
+    await see('Vacation', '80 of 80 h left');
   });
 });
 

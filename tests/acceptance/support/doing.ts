@@ -1,6 +1,6 @@
 /** What a person does. Each step waits for its control to be there and enabled. */
 import { act, fireEvent } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { eventually, find, seeNo } from './looking';
 import { androidDialog } from './native-modules';
@@ -99,6 +99,8 @@ export const goOffline = () => eventually(() => phone.setConnected(false));
 export const goOnline = () => eventually(() => phone.setConnected(true));
 export const returnToApp = () => eventually(() => phone.device.comeToFront());
 export const receivePush = () => eventually(() => phone.device.notifications.arrive());
+export const pressAndroidBack = () =>
+  eventually(() => DeviceEventEmitter.emit('hardwareBackPress'));
 export const fillStorage = () => eventually(() => phone.fillStorage());
 export const restartApp = () => eventually(() => phone.restartApp());
 
