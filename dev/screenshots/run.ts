@@ -1,4 +1,4 @@
-/** Photographs every screen of the demo company at two sizes, and makes the README's pictures. */
+/** Photographs the demo company's screens at two sizes, and makes the README's pictures. */
 import { readFile } from 'node:fs/promises';
 import { type Preview, openPreview } from '../browser/open-preview';
 import { PreviewPhone, SMALL_PHONE, USUAL_PHONE } from '../browser/preview-phone';
@@ -59,7 +59,7 @@ try {
   for (const [row, names] of Object.entries(README_ROWS)) {
     await joinIntoRow(names, preview, `docs/screenshots/${row}.png`);
   }
-  console.log('Every screen is in dev/screenshots/dist. The README’s are in docs/screenshots.');
+  console.log('The screens are in dev/screenshots/dist. The README’s are in docs/screenshots.');
 } finally {
   await preview.close();
 }

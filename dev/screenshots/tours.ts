@@ -1,14 +1,14 @@
 import type { DEMO_LOGINS } from '../demo/logins';
 
 /** The taps that lead from Schedule to a screen. */
-export type Tour = Record<string, (string | RegExp)[]>;
+type Tour = Record<string, (string | RegExp)[]>;
 
 const PENDING_REQUEST = /Ben Okafor.*Pending/;
 const GROUNDED_VEHICLE = ['Fleet', /Unit 12/];
 const BRAKE_ISSUE = [...GROUNDED_VEHICLE, /Brakes/];
 const A_DRIVER = ['Team', /Ana Ruiz/];
 
-/** Every screen, as each role reaches it in the demo company. */
+/** The screens that each role reaches in the demo company. */
 export const TOURS: Record<keyof typeof DEMO_LOGINS, Tour> = {
   admin: {
     schedule: [],
@@ -16,8 +16,8 @@ export const TOURS: Record<keyof typeof DEMO_LOGINS, Tour> = {
     attention: [/Needs attention/],
     'find-cover': [/Needs attention/, /Needs \d+ driver/],
     spares: [/Needs attention/, /Unit 12/],
-    shift: ['Next week', /Ana Ruiz/],
-    'sick-call': ['Next week', /Ana Ruiz/, /^Sick/],
+    shift: ['Next week', /14:00 Ana Ruiz/],
+    'sick-call': ['Next week', /14:00 Ana Ruiz/, /^Sick/],
     'shift-editor': ['Add shift', 'Save shift'],
     rules: ['Recurring rules'],
     'rule-editor': ['Recurring rules', /Morning/],
