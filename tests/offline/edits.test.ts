@@ -24,7 +24,10 @@ async function offlineWithVehicle() {
 /** Made from the vehicle as the phone shows it. */
 function editOf(phone, fields) {
   const [vehicle] = shownVehicles(phone);
-  return { change: vehiclesApi.editVehicle(vehicle, { ...fields, version: vehicle.version }) };
+  return {
+    change: vehiclesApi.editVehicle(vehicle, { ...fields, version: vehicle.version }),
+    form: { screen: 'VehicleEditor', params: { id: vehicle.id }, values: fields },
+  };
 }
 
 /** Two queued edits, of which the first has met someone else's. */
@@ -87,12 +90,43 @@ test('an edit that got 409 can be saved again while another waits behind it', as
   expect(outcome).toEqual({ status: 'saved' });
 });
 
+test('a correction is not overwritten by the edit that waited behind it', async () => {
+  const { admin, phone } = await withConflict();
+
+  await phone.submit({ ...editOf(phone, { year: 2024 }), replaces: phone.unsent[0].id });
+  await phone.catchUp();
+
+  expect(await itemsOf(admin, '/vehicles')).toMatchObject([{ year: 2024 }]);
+  expect(phone.unsent).toEqual([]);
+});
+
+test('a correction that cannot be stored leaves the edit behind it in place', async () => {
+  const { phone } = await withConflict();
+  phone.storage.capacity = 0;
+
+  await phone.submit({ ...editOf(phone, { year: 2024 }), replaces: phone.unsent[0].id });
+
+  expect(standings(phone)).toEqual(['changed_meanwhile', 'queued']);
+});
+
 test('a vehicle can be taken out of service while its edits wait under "Not sent"', async () => {
   const { phone, vehicle } = await withConflict();
 
   const outcome = await phone.submit({ change: vehiclesApi.takeOutOfService(vehicle) });
 
   expect(outcome).toEqual({ status: 'saved' });
+});
+
+test('an action queued behind edits is sent although they are refused or held', async () => {
+  const { admin, phone, network, vehicle } = await offlineWithVehicle();
+  await phone.submit(editOf(phone, { unitNumber: '' }));
+  await phone.submit(editOf(phone, { year: 2020 }));
+  await phone.submit({ change: vehiclesApi.takeOutOfService(vehicle) });
+
+  await reconnect(phone, network);
+
+  expect(await itemsOf(admin, '/vehicles')).toMatchObject([{ status: 'out_of_service' }]);
+  expect(standings(phone)).toEqual(['invalid', 'queued']);
 });
 
 test('a sent record still shows after a restart, though its list was never refreshed', async () => {

@@ -1,6 +1,6 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import * as issuesApi from '../../app/src/services/issues';
-import { smallJpeg } from '../../dev/offline/random-writes';
+import { plainPicture } from '../../dev/plain-picture';
 import { serverForThisFile } from '../support/file-server';
 import { addVehicle, itemsOf } from '../support/records';
 import {
@@ -15,8 +15,8 @@ import {
 } from './phone';
 
 const server = await serverForThisFile();
-const RED = await smallJpeg('red');
-const BLUE = await smallJpeg('blue');
+const RED = await plainPicture({ background: 'red' }).toBuffer();
+const BLUE = await plainPicture({ background: 'blue' }).toBuffer();
 
 async function withQueuedReport(files) {
   const { admin, phone, network } = await adminWithPhone(server);
@@ -92,6 +92,46 @@ test('a photo that cannot get through does not hold up later entries', async () 
   await phone.catchUp();
 
   expect(await savedUnits(admin)).toContain('7');
+});
+
+describe('an upload that is under way', () => {
+  /** The first try is never answered. Every later request gets through. */
+  async function withStalledUpload() {
+    const { admin, phone, network } = await withQueuedReport([RED]);
+    network.faultFor = ({ path }) => (path.endsWith('/photos') ? 'timeout' : undefined);
+    phone.catchUp();
+    await vi.waitFor(() => expect(network.writes).toHaveLength(2), { timeout: 10_000 });
+    network.heal();
+    return { admin, phone };
+  }
+
+  test('makes way for a form', async () => {
+    const { phone } = await withStalledUpload();
+
+    const outcome = await phone.submit(newVehicle(phone, '7'));
+
+    expect(outcome).toEqual({ status: 'saved' });
+  });
+
+  test('makes way without marking the phone offline', async () => {
+    const { phone } = await withStalledUpload();
+    const onConnectionChange = vi.fn();
+    phone.stores.connection.subscribe(onConnectionChange);
+
+    await phone.submit(newVehicle(phone, '7'));
+
+    expect(onConnectionChange).not.toHaveBeenCalled();
+  });
+
+  test('is saved once after it has made way', async () => {
+    const { admin, phone } = await withStalledUpload();
+
+    await phone.submit(newVehicle(phone, '7'));
+    await phone.catchUp();
+
+    expect(await photosPerReport(admin)).toEqual([1]);
+    expect(phone.unsent).toEqual([]);
+  });
 });
 
 test('a corrected report is sent with only the photos left in its form', async () => {

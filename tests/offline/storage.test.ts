@@ -94,6 +94,17 @@ describe('starting up', () => {
     expect(phone.stores.session.account).toBeTruthy();
   });
 
+  test('does not call a storage that cannot be read full', async () => {
+    const { phone } = await adminWithPhone(server);
+    const vehicle = newVehicle(phone, '7');
+    breakReads(phone);
+    await phone.restart();
+
+    const outcome = await phone.submit(vehicle);
+
+    expect(outcome).toMatchObject({ status: 'refused', problem: { code: 'not_stored' } });
+  });
+
   test('sends the queue once storage can be read again', async () => {
     const { admin, phone, network } = await withQueuedVehicles('7');
     const reads = breakReads(phone);

@@ -43,32 +43,43 @@ function listenForTaps() {
 
 describe('the push token', () => {
   it('is the device’s own, with its platform', async () => {
-    expect(await notifications.token()).toEqual({ platform: Platform.OS, token: 'device-token' });
+    expect(await notifications.token({ mayAsk: true })).toEqual({
+      platform: Platform.OS,
+      token: 'device-token',
+    });
   });
 
   it('is given once the person says yes', async () => {
     permissions.getPermissionsAsync.mockResolvedValue(UNASKED);
 
-    expect(await notifications.token()).not.toBeNull();
+    expect(await notifications.token({ mayAsk: true })).not.toBeNull();
   });
 
   it('is null when the person says no', async () => {
     permissions.getPermissionsAsync.mockResolvedValue(UNASKED);
     permissions.requestPermissionsAsync.mockResolvedValue(DENIED);
 
-    expect(await notifications.token()).toBeNull();
+    expect(await notifications.token({ mayAsk: true })).toBeNull();
+  });
+
+  it('is looked for without a prompt when it may not ask', async () => {
+    permissions.getPermissionsAsync.mockResolvedValue(UNASKED);
+
+    await notifications.token({ mayAsk: false });
+
+    expect(permissions.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('is null when permission was denied for good', async () => {
     permissions.getPermissionsAsync.mockResolvedValue(DENIED);
 
-    expect(await notifications.token()).toBeNull();
+    expect(await notifications.token({ mayAsk: true })).toBeNull();
   });
 
   it('is null in a build with no push credentials', async () => {
     tokens.getDevicePushTokenAsync.mockRejectedValue(new Error('Firebase is not set up'));
 
-    expect(await notifications.token()).toBeNull();
+    expect(await notifications.token({ mayAsk: true })).toBeNull();
   });
 });
 

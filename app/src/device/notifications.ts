@@ -4,7 +4,7 @@ import * as Push from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifications } from './device';
 
-async function isAllowed(): Promise<boolean> {
+async function isAllowed(mayAsk: boolean): Promise<boolean> {
   // Android shows its permission prompt only once a channel exists.
   if (Platform.OS === 'android') {
     await Push.setNotificationChannelAsync('alerts', {
@@ -13,14 +13,14 @@ async function isAllowed(): Promise<boolean> {
     });
   }
   const current = await Push.getPermissionsAsync();
-  if (current.granted || !current.canAskAgain) return current.granted;
+  if (current.granted || !mayAsk || !current.canAskAgain) return current.granted;
   return (await Push.requestPermissionsAsync()).granted;
 }
 
 export const notifications: Notifications = {
-  async token() {
+  async token({ mayAsk }) {
     try {
-      if (!(await isAllowed())) return null;
+      if (!(await isAllowed(mayAsk))) return null;
       const token = await Push.getDevicePushTokenAsync();
       return { platform: Platform.OS === 'ios' ? 'ios' : 'android', token: String(token.data) };
     } catch {

@@ -13,6 +13,8 @@ export interface HttpRequest {
   contentType?: string;
   idempotencyKey?: string;
   slow?: boolean;
+  /** Calls the request off. That says nothing of the connection, so `onReach` doesn't hear of it. */
+  signal?: AbortSignal;
 }
 
 /** `status` is null when nothing came back, or what came back was not from our API. */
@@ -65,6 +67,7 @@ export function createSend(
         url: request.path,
         data: request.body,
         timeout: request.slow ? timeoutMs * SLOW_TIMEOUT_FACTOR : timeoutMs,
+        signal: request.signal,
         headers: {
           Authorization: token && `Bearer ${token}`,
           'Content-Type': request.contentType,
@@ -73,7 +76,7 @@ export function createSend(
       })
       .then(replyOf<Data>)
       .catch(() => NO_ANSWER);
-    onReach(reply !== NO_ANSWER);
+    if (!request.signal?.aborted) onReach(reply !== NO_ANSWER);
     return reply;
   };
 }

@@ -8,7 +8,7 @@ export type Shown<Item> = Item & { queued?: boolean };
 export interface Read<Data> {
   path: string;
   /** For a single record: where the lists that may also hold it are saved. */
-  listedIn?: { path: string; id: string };
+  listedIn?: { paths: string[]; id: string };
   /** Lays changes that the answer doesn't reflect yet over it, oldest first. */
   overlay?: (data: Data | undefined, changes: RecordChange[]) => Data | undefined;
 }
@@ -76,10 +76,11 @@ export function recordRead<Item>(
   subject: Subject,
   listPath: string,
   id: string,
+  otherListPaths: string[] = [],
 ): Read<Shown<Item>> {
   return {
     path: `${listPath}/${id}`,
-    listedIn: { path: listPath, id },
+    listedIn: { paths: [listPath, ...otherListPaths], id },
     overlay: (saved, changes) => latestOf(subject, id, saved, changes),
   };
 }

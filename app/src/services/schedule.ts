@@ -1,19 +1,13 @@
-import { MAX_LIST_DAYS } from '@dutylane/domain/api/queries';
-import {
-  addDays,
-  type CalendarDate,
-  type DateRange,
-  isWithin,
-  mondayOf,
-} from '@dutylane/domain/calendar/dates';
+import { type DateRange, isWithin } from '@dutylane/domain/calendar/dates';
 import { spanOfTimes } from '@dutylane/domain/calendar/span';
 import type { CoveragePage } from '@dutylane/domain/schedule/coverage';
-import type { NewShift, Shift, ShiftEdit } from '@dutylane/domain/schedule/shift';
+import type { NewShift, OwnShifts, Shift, ShiftEdit } from '@dutylane/domain/schedule/shift';
 import { shiftLabel, type ShiftTimes } from '@dutylane/domain/schedule/timing';
 import { type Change, changesOf, type Origin } from './change';
 import { withQuery } from './http';
 import { type ListRead, listRead, type Read, recordRead, type Shown } from './read';
 
+const OWN_SHIFTS_PATH = '/me/shifts';
 const changes = changesOf<Shift>('shift', '/shifts');
 
 export function shifts(range: DateRange, driverUid?: string): ListRead<Shift> {
@@ -23,14 +17,16 @@ export function shifts(range: DateRange, driverUid?: string): ListRead<Shift> {
   });
 }
 
-/** The dates for which a member's own shifts are always saved. Last night's shift may still be running. */
-export function comingWeeks(today: CalendarDate): DateRange {
-  const from = today === mondayOf(today) ? addDays(today, -1) : mondayOf(today);
-  return { from, to: addDays(from, MAX_LIST_DAYS - 1) };
+/** The server picks the dates, so the saved answer is still found on a later day with no signal. */
+export function ownShifts(ownUid: string): Read<OwnShifts> {
+  return listRead<Shift, OwnShifts>(OWN_SHIFTS_PATH, {
+    subject: 'shift',
+    belongs: (each) => each.driverUid === ownUid,
+  });
 }
 
 export function shift(id: string): Read<Shown<Shift>> {
-  return recordRead('shift', '/shifts', id);
+  return recordRead('shift', '/shifts', id, [OWN_SHIFTS_PATH]);
 }
 
 export function coverage(range: DateRange): Read<CoveragePage> {

@@ -43,7 +43,9 @@ export async function openAccountStores(
     return reply;
   };
 
-  const cache = new Cache(new Shelf(storage, `${CACHE_PREFIX}${accountId}:`), send);
+  const answers = new Shelf(storage, `${CACHE_PREFIX}${accountId}:`);
+  const landed = new Shelf(storage, `${CACHE_PREFIX}landed:${accountId}:`);
+  const cache = new Cache({ answers, landed }, send);
   const outbox = new Outbox({
     accountId,
     shelf: new Shelf(storage, `outbox:${accountId}:`),

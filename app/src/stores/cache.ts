@@ -3,17 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { identity } from '../services/accounts';
 import type { RecordChange } from '../services/change';
 import { type Failure, isPassing, type Reply, type Send } from '../services/http';
+import { type LandedChange, newestThatFit, StoredLandedChanges } from './landed-changes';
 import { SavedAnswers } from './saved-answers';
 import type { Shelf } from './storage';
-
-/** Enough for every screen to catch up. Older ones only matter to answers that get refreshed anyway. */
-const MAX_LANDED = 200;
-/** They are saved among the answers, so that a sent record still shows after a restart offline. */
-const LANDED_PATH = 'landed';
-
-export interface LandedChange extends RecordChange {
-  stamp: number;
-}
 
 interface CacheState {
   /** Why the latest refresh of a path failed. */
@@ -26,17 +18,20 @@ interface CacheState {
 export class Cache {
   readonly store = createStore<CacheState>(() => ({ failures: {}, landed: [] }));
   readonly saved: SavedAnswers;
+  private readonly storedLanded: StoredLandedChanges;
   private readonly watchers = new Set<string[]>();
   private readonly underway = new Map<string, Promise<void>>();
   private essentialPaths = [identity.path];
+  private lastStamp = 0;
   private closed = false;
 
   constructor(
-    shelf: Shelf,
+    shelves: { answers: Shelf; landed: Shelf },
     private readonly send: Send,
   ) {
-    this.saved = new SavedAnswers(shelf, {
-      isEssential: (path) => path === LANDED_PATH || this.essentialPaths.includes(path),
+    this.storedLanded = new StoredLandedChanges(shelves.landed);
+    this.saved = new SavedAnswers(shelves.answers, {
+      isEssential: (path) => this.essentialPaths.includes(path),
       isOnScreen: (path) => this.watchedPaths().includes(path),
     });
   }
@@ -46,9 +41,9 @@ export class Cache {
   }
 
   async load(): Promise<void> {
-    await this.saved.load();
-    const landed = this.saved.get(LANDED_PATH)?.data;
-    if (Array.isArray(landed)) this.store.setState({ landed: landed as LandedChange[] });
+    const [landed] = await Promise.all([this.storedLanded.read(), this.saved.load()]);
+    this.lastStamp = Math.max(this.saved.newestStamp(), landed.at(-1)?.stamp ?? 0);
+    this.store.setState({ landed });
   }
 
   /** Refreshes the paths now, and again after every change, until the returned function is called. */
@@ -85,15 +80,15 @@ export class Cache {
 
   noteLanded(change: RecordChange): void {
     if (this.closed) return;
-    const stamp = this.saved.nextStamp();
-    const landed = [...this.store.getState().landed, { ...change, stamp }].slice(-MAX_LANDED);
-    this.saved.put(LANDED_PATH, { text: JSON.stringify(landed), data: landed }, stamp);
+    const stamp = this.nextStamp();
+    const landed = newestThatFit([...this.store.getState().landed, { ...change, stamp }]);
+    void this.storedLanded.write(landed);
     this.store.setState({ landed });
   }
 
   /** The identity stays, because the app cannot open offline without it. */
-  freeStorage(): Promise<void> {
-    return this.saved.unstore(this.companyPaths());
+  async freeStorage(): Promise<void> {
+    await Promise.all([this.saved.unstore(this.companyPaths()), this.storedLanded.clear()]);
   }
 
   stop(): void {
@@ -101,12 +96,12 @@ export class Cache {
   }
 
   /** Stops for good, so that an answer still on its way is not saved afterwards. */
-  wipe(): Promise<void> {
+  async wipe(): Promise<void> {
     this.stop();
-    return this.saved.clear();
+    await Promise.all([this.saved.clear(), this.storedLanded.clear()]);
   }
 
-  record(path: string, reply: Reply, stamp = this.saved.nextStamp()): void {
+  record(path: string, reply: Reply, stamp = this.nextStamp()): void {
     if (this.closed) return;
     if (reply.ok) {
       if (path === identity.path) this.forgetIfStandingChanged(reply.data as Identity);
@@ -122,7 +117,7 @@ export class Cache {
 
   private fetch(path: string): Promise<void> {
     if (this.closed) return Promise.resolve();
-    const stamp = this.saved.nextStamp();
+    const stamp = this.nextStamp();
     const fetching: Promise<void> = this.send({ method: 'GET', path }).then((reply) => {
       if (this.underway.get(path) !== fetching) return this.underway.get(path);
       this.underway.delete(path);
@@ -137,8 +132,14 @@ export class Cache {
     const before = this.identity?.member;
     if (!before || (before.uid === member?.uid && before.role === member.role)) return;
     this.saved.forget(this.companyPaths());
+    void this.storedLanded.clear();
     this.underway.clear();
     this.store.setState({ landed: [], failures: {} });
+  }
+
+  private nextStamp(): number {
+    this.lastStamp += 1;
+    return this.lastStamp;
   }
 
   private companyPaths(): string[] {

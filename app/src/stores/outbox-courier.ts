@@ -3,7 +3,7 @@ import type { Photos } from '../device/device';
 import { type Failure, isPassing, localProblem, type Reply, type Send } from '../services/http';
 import type { Cache } from './cache';
 import type { OutboxEntries } from './outbox-entries';
-import type { Entry } from './outbox-entry';
+import { type Entry, readyToSend } from './outbox-entry';
 
 const FIRST_WAIT_MS = 1_000;
 const LONGEST_WAIT_MS = 60_000;
@@ -37,12 +37,17 @@ export class Courier {
   /** Whether entries may be left from an earlier round, or from before a restart. */
   private hasBacklog = true;
   private readonly serverErrors = new Map<string, number>();
+  /** The ids of the entries that this round has left for the next one. */
+  private readonly passed = new Set<string>();
+  /** Calls off the photo that is being sent, if one is. */
+  private upload: AbortController | undefined;
 
   constructor(private readonly parts: CourierParts) {}
 
   /** Starts a round, or joins the one under way. */
   deliver(): Promise<void> {
     clearTimeout(this.timer);
+    this.interruptUploadIfInTheWay();
     this.round ??= this.sendAll().then(() => this.rest());
     return this.round;
   }
@@ -58,12 +63,11 @@ export class Courier {
 
   private async sendAll(): Promise<void> {
     if (!this.nextReady() || !(await this.isSureOfCompany())) return;
-    const passed = new Set<string>();
-    for (let entry = this.nextReady(passed); entry; entry = this.nextReady(passed)) {
+    for (let entry = this.nextReady(); entry; entry = this.nextReady()) {
       // If storage fails, the entry is still there, and replaying it is safe.
       const step = await this.attempt(entry).catch((): NextStep => 'pass');
       if (step === 'rest') return;
-      if (step === 'pass') passed.add(entry.id);
+      if (step === 'pass') this.passed.add(entry.id);
     }
   }
 
@@ -74,7 +78,10 @@ export class Courier {
   }
 
   private async attempt(entry: Entry): Promise<NextStep> {
-    const reply = await this.sendOne(entry);
+    const upload = entry.photo ? new AbortController() : undefined;
+    this.upload = upload;
+    const reply = await this.sendOne(entry, upload?.signal);
+    this.upload = undefined;
     if (this.stopped) return 'rest';
 
     if (reply.ok) {
@@ -82,6 +89,7 @@ export class Courier {
       this.nextWaitMs = FIRST_WAIT_MS;
       return 'continue';
     }
+    if (upload?.signal.aborted) return 'continue';
     if (reply.status === 500) {
       const { idempotencyKey } = entry;
       this.serverErrors.set(idempotencyKey, (this.serverErrors.get(idempotencyKey) ?? 0) + 1);
@@ -93,25 +101,23 @@ export class Courier {
   }
 
   /** Photos go last, so that a signal too weak for an upload never holds up a sick call. */
-  private nextReady(passed = new Set<string>()): Entry | undefined {
+  private nextReady(): Entry | undefined {
     if (this.stopped) return undefined;
-    const { all } = this.parts.entries;
-    const unsent = new Set(all.map(({ id }) => id));
-    const ready = all.filter(
-      ({ id, refusal, after }) =>
-        !refusal && !passed.has(id) && !after.some((earlier) => unsent.has(earlier)),
-    );
+    const ready = readyToSend(this.parts.entries.all).filter(({ id }) => !this.passed.has(id));
     return ready.find((entry) => !entry.photo) ?? ready[0];
   }
 
-  private async sendOne({
-    method,
-    path,
-    body,
-    photo,
-    idempotencyKey,
-    companyId,
-  }: Entry): Promise<Reply<object>> {
+  /** The photo stays queued, and the round comes back to it. */
+  private interruptUploadIfInTheWay(): void {
+    if (!this.upload) return;
+    const next = this.nextReady();
+    if (next && !next.photo) this.upload.abort();
+  }
+
+  private async sendOne(
+    { method, path, body, photo, idempotencyKey, companyId }: Entry,
+    signal: AbortSignal | undefined,
+  ): Promise<Reply<object>> {
     const { send, photos, cache } = this.parts;
     if (companyId !== cache.identity?.company?.id) {
       return refusedHere(
@@ -132,11 +138,13 @@ export class Courier {
       contentType: 'multipart/form-data',
       idempotencyKey,
       slow: true,
+      signal,
     });
   }
 
   private rest(): void {
     this.round = undefined;
+    this.passed.clear();
     this.parts.onRest();
     this.hasBacklog = this.nextReady() !== undefined;
     if (!this.hasBacklog) return;

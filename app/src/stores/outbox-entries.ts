@@ -2,6 +2,9 @@ import { createStore } from 'zustand/vanilla';
 import { type Entry, entryFrom } from './outbox-entry';
 import type { Shelf } from './storage';
 
+/** A write failed even once the cache had made way. */
+export class StorageFullError extends Error {}
+
 /** The outbox's entries, in order. Storage is written first, so what shows here survives a restart. */
 export class OutboxEntries {
   readonly store = createStore<{ entries: Entry[] }>(() => ({ entries: [] }));
@@ -31,7 +34,7 @@ export class OutboxEntries {
     this.isLoaded = true;
   }
 
-  /** Adds or replaces entries. Rejects if storage is full even once the cache has made way. */
+  /** Adds or replaces entries. Rejects with a `StorageFullError` if they don't fit. */
   async save(entries: Entry[]): Promise<void> {
     const items = entries.map((entry): [string, string] => [entry.id, JSON.stringify(entry)]);
     try {
@@ -39,7 +42,7 @@ export class OutboxEntries {
     } catch (error) {
       // iOS may have kept some of them. They would be sent after a restart, unknown to anyone.
       await this.shelf.remove(entries.map(({ id }) => id).filter((id) => !this.find(id)));
-      throw error;
+      throw new StorageFullError('The entries could not be written.', { cause: error });
     }
     this.show([...this.allBut(entries), ...entries]);
   }

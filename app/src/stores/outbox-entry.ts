@@ -20,7 +20,7 @@ export interface Entry extends Change {
   position: number;
   idempotencyKey: string;
   companyId: string | undefined;
-  /** The ids of the entries that must be saved first. */
+  /** The ids of the entries that are sent before it. See `holdsBack` for when one is refused. */
   after: string[];
   form?: FilledForm;
   /** Set once the server has refused it. It then waits under "Not sent". */
@@ -50,13 +50,51 @@ export function entryFrom(id: string, text: string): Entry {
   };
 }
 
-/** The entries that need nobody's help: they are not refused, and don't wait behind one that is. */
+/**
+ * Whether `later` must wait while `earlier` cannot be sent. Nothing can go without its record, and an
+ * edit builds on what came before it. An action, such as a cancellation, stands by itself.
+ */
+function holdsBack(earlier: Entry, later: Entry): boolean {
+  if (!later.after.includes(earlier.id)) return false;
+  return earlier.record?.isNew === true || later.method === 'PATCH';
+}
+
+/** The entries that need nobody's help: they are not refused, and not held back by one that is. */
 export function onTheirWay(entries: Entry[]): Entry[] {
-  const held = new Set<string>();
-  for (const { id, refusal, after } of entries) {
-    if (refusal || after.some((earlier) => held.has(earlier))) held.add(id);
+  const held: Entry[] = [];
+  const moving: Entry[] = [];
+  for (const entry of entries) {
+    if (entry.refusal || held.some((earlier) => holdsBack(earlier, entry))) held.push(entry);
+    else moving.push(entry);
   }
-  return entries.filter(({ id }) => !held.has(id));
+  return moving;
+}
+
+/** The entries that have nothing left to wait for. */
+export function readyToSend(entries: Entry[]): Entry[] {
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const moving = new Set(onTheirWay(entries));
+  const mustWait = (entry: Entry): boolean =>
+    entry.after
+      .flatMap((id) => byId.get(id) ?? [])
+      .some((earlier) => moving.has(earlier) || holdsBack(earlier, entry));
+  return [...moving].filter((entry) => !mustWait(entry));
+}
+
+/** The edits that wait behind a refused entry and came from the same form. Its correction replaces them. */
+export function editsBehind({ id, record, form }: Entry, entries: Entry[]): Entry[] {
+  if (!record || !form) return [];
+  return entries
+    .filter((other) => other.method === 'PATCH' && other.after.includes(id))
+    .filter((edit) => edit.record?.id === record.id && edit.form?.screen === form.screen);
+}
+
+/** What Retry fills a form with: the refused values, as the person has edited them since. */
+export function valuesForRetry(refused: Entry, entries: Entry[]): object {
+  return [refused, ...editsBehind(refused, entries)].reduce(
+    (values, { form }) => ({ ...values, ...form?.values }),
+    {},
+  );
 }
 
 export function isSameRequest(a: Change, b: Change): boolean {
@@ -65,11 +103,16 @@ export function isSameRequest(a: Change, b: Change): boolean {
   return requestOf(a) === requestOf(b);
 }
 
+/** A search of the text is enough: an id is a random UUID, so it never turns up by chance. */
+function mentions({ path, body }: Change, id: string): boolean {
+  return JSON.stringify([path, body]).includes(id);
+}
+
 /** A change depends on an earlier change of its record, and on the making of any record that it names. */
 export function dependsOn(change: Change, { record }: Entry): boolean {
   if (!record) return false;
   if (change.record?.id === record.id) return true;
-  return record.isNew === true && JSON.stringify([change.path, change.body]).includes(record.id);
+  return record.isNew === true && mentions(change, record.id);
 }
 
 function versionOf(value: object | null | undefined): number | undefined {
@@ -79,19 +122,21 @@ function versionOf(value: object | null | undefined): number | undefined {
 }
 
 /**
- * Moves an edit on to the version that this phone's own earlier change produced, so the two don't
- * conflict. If the version jumped further, someone else has been there, and the conflict stands.
+ * Whether this phone's own saved change is all that lies between an edit and its record. If the
+ * version jumped further, someone else has been there, and the conflict stands.
  */
-export function following<Edit extends Change>(edit: Edit, saved: RecordChange): Edit {
-  const { record, body } = edit;
+export function isOneVersionBehind({ record, body }: Change, saved: RecordChange): boolean {
   const madeFrom = versionOf(body);
-  if (record?.id !== saved.id || madeFrom === undefined || saved.keepsVersion) return edit;
+  if (record?.id !== saved.id || madeFrom === undefined || saved.keepsVersion) return false;
+  return versionOf(saved.value) === madeFrom + 1;
+}
 
-  const version = madeFrom + 1;
-  if (versionOf(saved.value) !== version) return edit;
+/** Moves an edit on to the version that the saved change produced, so the two don't conflict. */
+export function following<Edit extends Change>(edit: Edit, saved: RecordChange): Edit {
+  const version = versionOf(saved.value);
   // The record moves on too, because the next edit is made from it.
-  const value = { ...record.value, version };
-  return { ...edit, body: { ...body, version }, record: { ...record, value } };
+  const record = edit.record && { ...edit.record, value: { ...edit.record.value, version } };
+  return { ...edit, body: { ...edit.body, version }, record };
 }
 
 /** The entries that are pointless without this one: all that build on the record which it makes. */

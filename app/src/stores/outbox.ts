@@ -1,23 +1,25 @@
 import type { Problem } from '@dutylane/domain/api/problem';
+import { Turns } from '@dutylane/domain/async/turns';
 import { createStore } from 'zustand/vanilla';
 import type { Device, Photos } from '../device/device';
 import type { Change } from '../services/change';
 import { localProblem, type Send } from '../services/http';
 import type { Cache } from './cache';
 import { Courier } from './outbox-courier';
-import { OutboxEntries } from './outbox-entries';
+import { OutboxEntries, StorageFullError } from './outbox-entries';
 import {
   dependantsOf,
   dependsOn,
+  editsBehind,
   type Entry,
   type FilledForm,
   following,
+  isOneVersionBehind,
   isSameRequest,
   onTheirWay,
   UNREADABLE,
 } from './outbox-entry';
 import type { Shelf } from './storage';
-import { Turns } from './turns';
 
 export type Outcome = { status: 'saved' | 'queued' } | { status: 'refused'; problem: Problem };
 
@@ -28,7 +30,7 @@ export interface Submission {
   form?: FilledForm;
   /** Asked when a refusal comes. If the form has closed by then, the entry is kept for Retry. */
   hasFormClosed?: () => boolean;
-  /** The id of the refused entry that this one corrects. It takes that entry's place in the queue. */
+  /** The id of the refused entry that this one corrects. It replaces that and the edits behind it. */
   replaces?: string;
 }
 
@@ -55,6 +57,7 @@ const STORAGE_FULL = localProblem(
   'storage_full',
   'This phone has no room left to keep this. Free some space and try again.',
 );
+const NOT_STORED = localProblem('not_stored', 'This could not be kept on this phone. Try again.');
 
 /** The one write path, online too. An entry is stored before it is sent, and until it is answered. */
 export class Outbox {
@@ -75,8 +78,8 @@ export class Outbox {
       send: parts.send,
       photos: parts.device.photos,
       cache: parts.cache,
-      onSaved: (entry, answer) => this.turns.take(() => this.onSaved(entry, answer)),
-      onRefused: (entry, problem) => this.turns.take(() => this.onRefused(entry, problem)),
+      onSaved: (entry, answer) => this.inTurn(() => this.onSaved(entry, answer)),
+      onRefused: (entry, problem) => this.inTurn(() => this.onRefused(entry, problem)),
       onRest: () => this.onRest(),
     });
   }
@@ -90,13 +93,15 @@ export class Outbox {
   }
 
   async resume(): Promise<void> {
-    await this.turns.take(() => this.entries.load()).catch(() => undefined);
+    await this.inTurn(() => this.entries.load()).catch(() => undefined);
     await this.courier.deliver();
   }
 
   /** Resolves with the server's answer, or as queued when there is none to be had now. */
   async submit(submission: Submission): Promise<Outcome> {
-    const stored = await this.turns.take(() => this.store(submission)).catch(() => STORAGE_FULL);
+    const stored = await this.inTurn(() => this.store(submission)).catch((error: unknown) =>
+      error instanceof StorageFullError ? STORAGE_FULL : NOT_STORED,
+    );
     if ('code' in stored) return { status: 'refused', problem: stored };
 
     return new Promise((tell) => {
@@ -108,7 +113,7 @@ export class Outbox {
 
   /** Throws away the entries, with all that is pointless without them. */
   async discard(entries: Entry[]): Promise<void> {
-    await this.turns.take(async () => {
+    await this.inTurn(async () => {
       const doomed = entries.flatMap((entry) => [entry, ...dependantsOf(entry, this.entries.all)]);
       await this.entries.remove(doomed);
       for (const { photo } of doomed) if (photo) this.parts.device.photos.remove(photo);
@@ -144,12 +149,18 @@ export class Outbox {
     }));
     await this.entries.remove(photosMissingFrom(photos, photosBefore));
     await this.entries.save([entry, ...addedPhotos]);
+    if (replaced) await this.entries.remove(editsBehind(replaced, this.entries.all));
     return entry;
+  }
+
+  /** One change to the entries at a time, so that each finds what the one before it left. */
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.turns.take(this.parts.accountId, work);
   }
 
   private newEntry(change: Change, replaced?: Entry): Entry {
     const { cache, device } = this.parts;
-    const current = cache.store.getState().landed.reduce(following, change);
+    const current = this.followingLanded(change);
     const position = replaced?.position ?? this.entries.nextPosition();
     // A replay can be refused though the first try was saved. The same key keeps that from doubling.
     const isRepeat = replaced && isSameRequest(current, replaced);
@@ -169,6 +180,14 @@ export class Outbox {
     };
   }
 
+  /** This phone's earlier changes may have been saved while the form was open. */
+  private followingLanded(change: Change): Change {
+    let current = change;
+    for (const saved of this.parts.cache.store.getState().landed)
+      if (isOneVersionBehind(current, saved)) current = following(current, saved);
+    return current;
+  }
+
   private photosOf(entry: Entry): Entry[] {
     return dependantsOf(entry, this.entries.all).filter((other) => other.photo);
   }
@@ -179,10 +198,11 @@ export class Outbox {
         ...entry.record,
         value: entry.record.value && { ...entry.record.value, ...answer, queued: false },
       };
+      const outdated = this.entries.all.filter(
+        (other) => other.after.includes(entry.id) && isOneVersionBehind(other, saved),
+      );
       // Stored before the entry goes: if the app closes in between, the replay leads back here.
-      const later = this.entries.all.filter((other) => other.after.includes(entry.id));
-      const movedOn = later.map((other) => following(other, saved));
-      await this.entries.save(movedOn.filter((other) => !later.includes(other)));
+      await this.entries.save(outdated.map((edit) => following(edit, saved)));
       this.parts.cache.noteLanded(saved);
     }
     await this.entries.remove([entry]);

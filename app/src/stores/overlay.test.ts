@@ -28,8 +28,8 @@ test('a refused change does not show', () => {
 test('what builds on a refused change does not show', () => {
   const entries = [
     entry('a', { refusal }),
-    entry('b', { after: ['a'] }),
-    entry('c', { after: ['b'] }),
+    entry('b', { method: 'PATCH', after: ['a'] }),
+    entry('c', { method: 'PATCH', after: ['b'] }),
   ];
 
   expect(changesSince(0, [], entries)).toEqual([]);

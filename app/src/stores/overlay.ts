@@ -1,5 +1,5 @@
 import type { RecordChange } from '../services/change';
-import type { LandedChange } from './cache';
+import type { LandedChange } from './landed-changes';
 import { type Entry, onTheirWay } from './outbox-entry';
 
 /** What an answer with this stamp doesn't reflect: the changes saved since, then the queued ones. */

@@ -1,7 +1,8 @@
-import { parseStored, type Shelf } from './storage';
+import { MAX_LANDED_BYTES } from './landed-changes';
+import { bytesIn, parseStored, type Shelf } from './storage';
 
 /** Half of what Android gives AsyncStorage, so there is always room for the outbox. */
-export const MAX_CACHE_BYTES = 3_000_000;
+const MAX_CACHE_BYTES = 3_000_000;
 /** Android cannot read back a value of 2 MB. */
 const MAX_ANSWER_BYTES = 1_900_000;
 
@@ -20,13 +21,12 @@ interface Answer {
 
 function storedBytes(path: string, text: string): number {
   const keyAndStampAllowance = 100;
-  return new TextEncoder().encode(path + text).length + keyAndStampAllowance;
+  return bytesIn(path + text) + keyAndStampAllowance;
 }
 
 /** The server's latest answer for each path, in memory and in storage, within a size limit. */
 export class SavedAnswers {
   private readonly answers = new Map<string, Answer>();
-  private lastStamp = 0;
 
   constructor(
     private readonly shelf: Shelf,
@@ -43,16 +43,14 @@ export class SavedAnswers {
         const stamp = Number.parseInt(stored, 10) || 0;
         const text = stored.slice(stored.indexOf('\n') + 1);
         this.answers.set(path, { text, stamp, bytes: storedBytes(path, text) });
-        this.lastStamp = Math.max(this.lastStamp, stamp);
       }
     } catch {
       await this.clear();
     }
   }
 
-  nextStamp(): number {
-    this.lastStamp += 1;
-    return this.lastStamp;
+  newestStamp(): number {
+    return Math.max(0, ...[...this.answers.values()].map(({ stamp }) => stamp));
   }
 
   /** An answer is parsed when it is first needed. Its data stays the same object until it changes. */
@@ -64,12 +62,11 @@ export class SavedAnswers {
   }
 
   /** The newest copy of a record, whether it was read alone or in a list. */
-  findRecord(listPath: string, id: string): Stamped | undefined {
-    const ownPath = `${listPath}/${id}`;
+  findRecord(ownPath: string, listPaths: string[], id: string): Stamped | undefined {
+    const isList = (path: string): boolean => listPaths.some((list) => list === path.split('?')[0]);
     const [newest] = [...this.answers]
       .filter(
-        ([path, { text }]) =>
-          path === ownPath || (path.split('?')[0] === listPath && text.includes(`"id":"${id}"`)),
+        ([path, { text }]) => path === ownPath || (isList(path) && text.includes(`"id":"${id}"`)),
       )
       .sort(([, a], [, b]) => b.stamp - a.stamp)
       .map(([path]) => path);
@@ -119,7 +116,7 @@ export class SavedAnswers {
       ([a, first], [b, second]) => rank(b) - rank(a) || second.stamp - first.stamp,
     );
 
-    let room = MAX_CACHE_BYTES;
+    let room = MAX_CACHE_BYTES - MAX_LANDED_BYTES;
     const evicted: string[] = [];
     for (const [path, answer] of mostWantedFirst) {
       if (answer.bytes <= Math.min(room, MAX_ANSWER_BYTES)) {

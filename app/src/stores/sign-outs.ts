@@ -1,7 +1,7 @@
+import { Turns } from '@dutylane/domain/async/turns';
 import type { Secrets } from '../device/device';
 import type { Send } from '../services/http';
 import { parseStored } from './storage';
-import { Turns } from '@dutylane/domain/async/turns';
 
 const KEY = 'unfinished-sign-outs';
 

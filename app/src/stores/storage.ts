@@ -15,6 +15,10 @@ export function parseStored(text: string | null): unknown {
   }
 }
 
+export function bytesIn(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 /** The keys that start with one prefix. Android allows about 2 MB a key, so each item has its own. */
 export class Shelf {
   constructor(

@@ -4,7 +4,7 @@ import type { Shown } from '../../services/read';
 import * as scheduleApi from '../../services/schedule';
 import { useRead } from '../shared/useRead';
 
-interface OwnShifts {
+interface OwnSchedule {
   /** Scheduled ones only, earliest first. Undefined while none are saved. */
   shifts: Shown<Shift>[] | undefined;
   /** The shift that is under way, or else the next to start. */
@@ -12,9 +12,9 @@ interface OwnShifts {
   todaysVehicleId: string | null;
 }
 
-export function useOwnShifts(): OwnShifts {
+export function useOwnShifts(): OwnSchedule {
   const { member, today, now } = useMembership();
-  const { data } = useRead(scheduleApi.shifts(scheduleApi.comingWeeks(today), member.uid));
+  const { data } = useRead(scheduleApi.ownShifts(member.uid));
   const shifts = data?.items
     .filter((shift) => shift.status === 'scheduled')
     .sort((a, b) => a.start.localeCompare(b.start));

@@ -16,11 +16,11 @@ export function useWeek(date: CalendarDate, showsEveryone: boolean): Reading<Wee
   const week = useMemo(() => weekOf(monday), [monday]);
 
   // Own shifts come from the answer that is always saved, where that covers the week.
-  const coming = scheduleApi.comingWeeks(today);
-  const ownRange = isWithin(week.from, coming) && isWithin(week.to, coming) ? coming : week;
-  const { data, failure } = useRead(
-    showsEveryone ? scheduleApi.shifts(week) : scheduleApi.shifts(ownRange, member.uid),
-  );
+  const own = useRead(showsEveryone ? null : scheduleApi.ownShifts(member.uid));
+  const isCovered = own.data && isWithin(week.from, own.data) && isWithin(week.to, own.data);
+  const driverUid = showsEveryone ? undefined : member.uid;
+  const weekAlone = useRead(isCovered ? null : scheduleApi.shifts(week, driverUid));
+  const { data, failure } = isCovered ? own : weekAlone;
 
   const shifts = data?.items;
   const coverage = useRead(scheduleApi.coverage(week)).data;

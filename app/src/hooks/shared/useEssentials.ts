@@ -20,7 +20,7 @@ export function useEssentials(): void {
 
   useEffect(() => {
     const reads = [
-      scheduleApi.shifts(scheduleApi.comingWeeks(today), uid),
+      scheduleApi.ownShifts(uid),
       teamApi.names,
       vehiclesApi.vehicles,
       rulesApi.holidays,
@@ -29,6 +29,8 @@ export function useEssentials(): void {
       timeOffApi.types,
       timeOffApi.basis(uid),
       timeOffApi.balances(uid, yearOf(today)),
+      // The year may turn while there is no signal.
+      timeOffApi.balances(uid, yearOf(today) + 1),
       ...(can({ role }, 'team.view') ? [teamApi.members] : []),
       timeOffApi.requests({ status: 'pending' }),
       timeOffApi.requests({ status: 'history' }),

@@ -5,6 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useAccountStores } from '../../context/account';
 import type { Retry } from '../../navigation/routes';
 import type { Change, Origin } from '../../services/change';
+import { valuesForRetry } from '../../stores/outbox-entry';
 import { useOrigin, useSubmit } from './useChange';
 import { type Form, type FormOptions, type SaveResult, useForm } from './useForm';
 
@@ -47,7 +48,8 @@ function useHasUnmounted(): () => boolean {
 
 /**
  * A form that saves through the outbox. Opened with `retryOf`, it is filled from that refused entry
- * and takes its place. An edit sends only what changed, so it never undoes someone else's other change.
+ * and the edits behind it, and takes their place. An edit sends only what changed, so it never undoes
+ * someone else's other change.
  */
 export function useQueuedForm<Values extends FormikValues, Input extends object>(
   options: QueuedFormOptions<Values, Input>,
@@ -57,6 +59,7 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
   const { retryOf, ...params } = (route.params ?? {}) as Retry;
   const { outbox, cache } = useAccountStores();
   const refused = outbox.entries.find(retryOf);
+  const retriedValues = refused && valuesForRetry(refused, outbox.entries.all);
   const submit = useSubmit();
   const newOrigin = useOrigin();
   const hasFormClosed = useHasUnmounted();
@@ -111,7 +114,7 @@ export function useQueuedForm<Values extends FormikValues, Input extends object>
 
   return useForm({
     ...options,
-    initialValues: { ...options.initialValues, ...refused?.form?.values },
+    initialValues: { ...options.initialValues, ...retriedValues },
     initialRefusal: refused?.refusal,
     save,
   });

@@ -46,7 +46,7 @@ export function useSaved<Data>(read: Read<Data> | null): Reading<Data> {
       if (!read) return undefined;
       const isRefused = failure && !isPassing(failure);
       return read.listedIn && !isRefused
-        ? cache.saved.findRecord(read.listedIn.path, read.listedIn.id)
+        ? cache.saved.findRecord(read.path, read.listedIn.paths, read.listedIn.id)
         : cache.saved.get(read.path);
     }),
   );
