@@ -15,7 +15,7 @@ function pushExplanation(state: {
   if (state.serverDelivers === false)
     return 'Alerts show while the app is open. A closed app needs a push relay, which this server does not have.';
   if (!state.hasToken)
-    return 'This phone cannot get push. Check that Settings allows notifications. Alerts still show in the app.';
+    return 'This phone is not set up for push yet. It needs a connection, and Settings must allow notifications. Alerts still show in the app.';
   if (state.serverDelivers)
     return 'Alerts reach this phone through your server’s push relay, even when the app is closed.';
   return 'A closed app gets alerts only if your server has a push relay.';
