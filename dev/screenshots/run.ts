@@ -1,6 +1,6 @@
 /** Photographs the demo company's screens at two sizes, and makes the README's pictures. */
 import { readFile } from 'node:fs/promises';
-import { type Preview, openPreview } from '../browser/open-preview';
+import { openPreview, type Preview } from '../browser/open-preview';
 import { PreviewPhone, SMALL_PHONE, USUAL_PHONE } from '../browser/preview-phone';
 import { DEMO_LOGINS } from '../demo/logins';
 import { seedDemo } from '../demo/seed-demo';

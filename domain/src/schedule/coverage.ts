@@ -1,4 +1,3 @@
-import { type Absence, keepsFrom } from '../time-off/absence';
 import type { Page } from '../api/page';
 import { type CalendarDate, type ClockTime, type DateRange, datesIn } from '../calendar/dates';
 import { overlaps, type Span } from '../calendar/span';
@@ -6,6 +5,7 @@ import { localDate, localTime } from '../calendar/zone';
 import { groupBy } from '../lists/group-by';
 import { keptIn } from '../lists/kept-in';
 import { sumOf } from '../lists/sum-of';
+import { type Absence, keepsFrom } from '../time-off/absence';
 import type { Slot } from './slots';
 import { type ShiftTimes, timesOf, type Timing } from './timing';
 

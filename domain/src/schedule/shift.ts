@@ -1,8 +1,8 @@
-import type { Page } from '../api/page';
-import type { DateRange } from '../calendar/dates';
 import * as yup from 'yup';
 import * as field from '../api/fields';
+import type { Page } from '../api/page';
 import { dateRangeSchema } from '../api/queries';
+import type { DateRange } from '../calendar/dates';
 import { can, type Role } from '../team/permissions';
 import type { ShiftTimes } from './timing';
 

@@ -1,6 +1,6 @@
-import type { CalendarDate } from '../calendar/dates';
 import * as yup from 'yup';
 import * as field from '../api/fields';
+import type { CalendarDate } from '../calendar/dates';
 import type { SlotCoverage } from '../schedule/coverage';
 import type { Shift } from '../schedule/shift';
 import type { BalanceChange, Ledger } from './balance';

@@ -1,10 +1,10 @@
-import { inCompany, type Scope } from '../database/scope';
-import { members } from '../database/tables/team';
 import type { ResetCode } from '@dutylane/domain/accounts/account';
 import { HOUR_MS } from '@dutylane/domain/calendar/dates';
 import { eq, inArray } from 'drizzle-orm';
 import type { Queries } from '../database/database';
+import { inCompany, type Scope } from '../database/scope';
 import { resetCodes } from '../database/tables/accounts';
+import { members } from '../database/tables/team';
 import { digestOf, expiryAfter, newTypedCode } from '../sign-in/secrets';
 import { forgetAttempts } from '../sign-in/throttle';
 

@@ -1,3 +1,4 @@
+import { Turns } from '@dutylane/domain/async/turns';
 import { localDate } from '@dutylane/domain/calendar/zone';
 import type { Company } from '@dutylane/domain/team/company';
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
@@ -12,7 +13,6 @@ import { found } from './rows';
 import { inCompany, type LockedScope, type Scope, type View, type Write } from './scope';
 import { companies } from './tables/companies';
 import { members } from './tables/team';
-import { Turns } from '@dutylane/domain/async/turns';
 
 /** The one way in to a company's data. */
 @Injectable()

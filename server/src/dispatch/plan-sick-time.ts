@@ -1,7 +1,7 @@
-import { checkLength } from '@dutylane/domain/schedule/checks';
 import { type ClockTime, oneDay, widen } from '@dutylane/domain/calendar/dates';
 import { type Vacancy, vacancyFor } from '@dutylane/domain/dispatch/cover';
 import { momentInShift, type SickTime, sickTimeFrom } from '@dutylane/domain/dispatch/sick-call';
+import { checkLength } from '@dutylane/domain/schedule/checks';
 import { hasEnded, type Shift } from '@dutylane/domain/schedule/shift';
 import type { Slot } from '@dutylane/domain/schedule/slots';
 import { clockLabel } from '@dutylane/domain/schedule/timing';

@@ -1,8 +1,8 @@
-import { addDays, mondayOf, weekOf } from '@dutylane/domain/calendar/dates';
-import { GENERATED_DAYS } from '@dutylane/domain/schedule/rule';
 import { type Page, wholeList } from '@dutylane/domain/api/page';
+import { addDays, mondayOf, weekOf } from '@dutylane/domain/calendar/dates';
 import { isSameSpan, spanOfRecord } from '@dutylane/domain/calendar/span';
 import { type Duty, dutyOfShift } from '@dutylane/domain/schedule/roster';
+import { GENERATED_DAYS } from '@dutylane/domain/schedule/rule';
 import { checkEdit, checkShift } from '@dutylane/domain/schedule/rulebook';
 import {
   mayChangeShift,

@@ -1,4 +1,3 @@
-import { loadAbsences } from '../time-off/request-queries';
 import { wholeList } from '@dutylane/domain/api/page';
 import { type DateRange, widen } from '@dutylane/domain/calendar/dates';
 import { spanOfRecord } from '@dutylane/domain/calendar/span';
@@ -15,6 +14,7 @@ import { between, eq, getTableColumns, gte, isNull, or, type SQL, sql } from 'dr
 import { found } from '../database/rows';
 import { inCompany, type Scope } from '../database/scope';
 import { holidays, rules, shifts } from '../database/tables/schedule';
+import { loadAbsences } from '../time-off/request-queries';
 import { driversOfGroup, isScheduled, startsIn } from './shift-queries';
 
 /** A rule can name hundreds of drivers, and pg reads JSON far faster than an array. */

@@ -1,3 +1,4 @@
+import { Turns } from '@dutylane/domain/async/turns';
 import { MINUTE_MS } from '@dutylane/domain/calendar/dates';
 import { countOf } from '@dutylane/domain/text/count-of';
 import { Injectable } from '@nestjs/common';
@@ -5,7 +6,6 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import { Clock } from '../clock';
 import { Database, type Queries } from '../database/database';
 import { attempts } from '../database/tables/accounts';
-import { Turns } from '@dutylane/domain/async/turns';
 import { Refusal } from '../http/refusal';
 import { digestOf, expiryAfter } from './secrets';
 

@@ -1,6 +1,6 @@
-import { withdrawCompanyResetCodes } from '../accounts/reset-codes';
 import type { Member } from '@dutylane/domain/team/member';
 import { arrayContains, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { withdrawCompanyResetCodes } from '../accounts/reset-codes';
 import { inCompany, type LockedScope, type Scope } from '../database/scope';
 import { rules, shifts } from '../database/tables/schedule';
 import { members } from '../database/tables/team';

@@ -1,4 +1,3 @@
-import { alerts } from '../database/tables/alerts';
 import { type Page, wholeList } from '@dutylane/domain/api/page';
 import type {
   Colleague,
@@ -16,6 +15,7 @@ import { withdrawCompanyResetCodes, withdrawResetCode } from '../accounts/reset-
 import { CompanyData } from '../database/company-data';
 import { nextVersion, only } from '../database/rows';
 import { inCompany, type Write } from '../database/scope';
+import { alerts } from '../database/tables/alerts';
 import { members } from '../database/tables/team';
 import { loadVehicle } from '../fleet/vehicle-queries';
 import type { Caller } from '../http/access';

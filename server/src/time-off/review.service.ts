@@ -1,6 +1,6 @@
-import type { Staffing } from '@dutylane/domain/schedule/coverage';
 import { rangeOver, widen } from '@dutylane/domain/calendar/dates';
 import { countAvailable, nextGap, vacancyIn } from '@dutylane/domain/dispatch/cover';
+import type { Staffing } from '@dutylane/domain/schedule/coverage';
 import type { Shift } from '@dutylane/domain/schedule/shift';
 import { type Absence, absenceOf } from '@dutylane/domain/time-off/absence';
 import { balanceChanges } from '@dutylane/domain/time-off/balance';

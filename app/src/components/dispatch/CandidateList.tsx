@@ -1,4 +1,3 @@
-import { TimezoneNote } from '../schedule/TimezoneNote';
 import type { Candidate, Candidates } from '@dutylane/domain/dispatch/cover';
 import { ROLE_NAMES } from '@dutylane/domain/team/permissions';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { useSearch } from '../../hooks/shared/useSearch';
 import * as teamApi from '../../services/team';
 import { colors, layout, space, tones } from '../../theme';
 import { RecordList, section } from '../frames/RecordList';
+import { TimezoneNote } from '../schedule/TimezoneNote';
 import { Card } from '../shared/Card';
 import { NOTHING_FOUND } from '../shared/EmptyState';
 import { OptionRow } from '../shared/OptionRow';

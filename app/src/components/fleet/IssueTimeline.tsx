@@ -4,7 +4,6 @@ import { type Expense, EXPENSE_CATEGORY_NAMES } from '@dutylane/domain/fleet/exp
 import type { Issue, IssueNote } from '@dutylane/domain/fleet/issue';
 import { moneyLabel } from '@dutylane/domain/fleet/money';
 import { type ReactElement, useState } from 'react';
-import { TextButton } from '../shared/TextButton';
 import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../context/membership';
 import { useNames } from '../../hooks/team/useNames';
@@ -13,6 +12,7 @@ import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
 import type { Status } from '../shared/StatusChip';
 import { Text } from '../shared/Text';
+import { TextButton } from '../shared/TextButton';
 import { issueStatus } from './looks';
 
 const EVENTS_AT_A_TIME = 20;

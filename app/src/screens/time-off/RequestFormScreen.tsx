@@ -1,4 +1,3 @@
-import { TimezoneNote } from '../../components/schedule/TimezoneNote';
 import { validate } from '@dutylane/domain/api/validate';
 import { addDays } from '@dutylane/domain/calendar/dates';
 import { can } from '@dutylane/domain/team/permissions';
@@ -19,6 +18,7 @@ import { TextField } from '../../components/fields/TextField';
 import { FormScreen } from '../../components/frames/FormScreen';
 import { NoData } from '../../components/frames/NoData';
 import { NoDataScreen } from '../../components/frames/NoDataScreen';
+import { TimezoneNote } from '../../components/schedule/TimezoneNote';
 import { Card } from '../../components/shared/Card';
 import { MemberField } from '../../components/team/MemberField';
 import { RequestPreview } from '../../components/time-off/RequestPreview';
