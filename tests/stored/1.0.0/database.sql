@@ -247,6 +247,7 @@ CREATE TABLE public.time_off_requests (
     end_date date NOT NULL,
     partial_hours numeric,
     partial_start text,
+    away_from timestamp with time zone,
     away_until timestamp with time zone,
     hours numeric NOT NULL,
     charged_dates date[] NOT NULL,
@@ -283,123 +284,123 @@ CREATE TABLE public.vehicles (
 ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextval('drizzle.__drizzle_migrations_id_seq'::regclass);
 
 INSERT INTO drizzle.__drizzle_migrations VALUES
-	(1, '36a34745c3bc439e7327feb47c7aefe5581c086a93f3203495c5c35a7dc26abe', 1799359186766),
-	(2, 'ef188b65d9971a8f459b5758f5bd38f78128efb5b31a816df24d7bbf4abb820e', 1799359189118);
+	(1, 'f81e88eec728e6b70c893eaf32cad3e65cbde0bd6b9a0131dd42ee92dea1a361', 1799360986347),
+	(2, 'ef188b65d9971a8f459b5758f5bd38f78128efb5b31a816df24d7bbf4abb820e', 1799360987982);
 
 INSERT INTO public.accounts VALUES
-	('536b1505-fda2-4e3b-a075-477ab9112c47', 'Dana Price', '86a3b178-8e77-4c2f-94cc-87582c4aaf62@example.com', '$argon2id$v=19$m=19456,t=2,p=1$nlRceP3Ua6F5i+h1rFGiOQ$eoszxzQELmP2rhDdFscqRh15R81oWeg5eUD4fZpYOyw', '2027-06-01 15:00:00+00'),
-	('0603002f-4136-481a-b126-549def9aee78', 'Ana Ruiz', 'd1aeef9d-2e0b-4f57-b657-26993b7dc8a0@example.com', '$argon2id$v=19$m=19456,t=2,p=1$W8TNb1jv5IkY89qV5m8o2Q$5mXNdhxWKfay8aec8RAQZOU6lfDsX7ukCfqOTdeXqwE', '2027-06-01 15:00:00+00'),
-	('bb585f8d-8f9e-428c-ab77-85b7ca408075', 'Zoë O''Neil', '2caacf50-738b-42d5-afd4-c8342dbc4ff6@example.com', '$argon2id$v=19$m=19456,t=2,p=1$/dN/MZt61OuGt1xpH8OqsQ$ZcR1lQ3q8HScCawf4vBGLVrc5oQXLMP3zaZeVlA5qJ4', '2027-06-01 15:00:00+00');
+	('b00bd0c7-a619-4b39-acd6-5ac56dbcdbe7', 'Dana Price', '68bdf30d-9540-48dd-b4ec-9f6db69e3586@example.com', '$argon2id$v=19$m=19456,t=2,p=1$zLmfyvOufBn4CRWOGa3UqA$uY6deHDr0TIZTN+2cOpamam0jnSNnoG7Lgtxtnoo+XU', '2027-06-01 15:00:00+00'),
+	('d74c7a21-e204-492e-8eab-cd7fefd4d04c', 'Ana Ruiz', '45ecac6c-2dcb-46c2-bb54-d85b45772d20@example.com', '$argon2id$v=19$m=19456,t=2,p=1$SyLF9uDgovBEuOObw7ZeGA$p0ky+7Y3ScW8j3xnM0JBa2wdwCb232+oDH5ZDi3rsH0', '2027-06-01 15:00:00+00'),
+	('da954956-9296-4c09-8dba-43514c939407', 'Zoë O''Neil', '007a2904-6520-4bbd-b7b0-47ecda7e9c4f@example.com', '$argon2id$v=19$m=19456,t=2,p=1$lsA5IzQOm7o4XXrXGTjiUg$yH9iyCgxBQnFX6kidVAN2dcQN7on51eG37wKfOnB1OA', '2027-06-01 15:00:00+00');
 
 INSERT INTO public.alerts OVERRIDING SYSTEM VALUE VALUES
-	('ec4f3932-f18a-4836-a23f-935df1b8efcd', 1, '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', 'Added to your schedule', '3 shifts, from Mon, Jun 7', '{"id": "2027-06-07", "type": "day"}', '2027-06-01 15:00:00+00', NULL, false),
-	('b8013001-91d2-47b5-9827-46084e0d161a', 2, '72bf552a-b1eb-4911-8348-b92e50015c0a', '342c83c2-3924-459c-bd9d-58c7d4cf6a78', 'Added to your schedule', '3 shifts, from Mon, Jun 7', '{"id": "2027-06-07", "type": "day"}', '2027-06-01 15:00:00+00', NULL, false),
-	('61b814a6-a084-43b9-990b-1c059349ecdd', 3, '72bf552a-b1eb-4911-8348-b92e50015c0a', '342c83c2-3924-459c-bd9d-58c7d4cf6a78', 'Your shift was cancelled', 'Mon, Jun 7, 06:00–14:00', '{"id": "19571784-b127-460f-856c-2472f74688b9", "type": "shift"}', '2027-06-01 15:00:00+00', NULL, false),
-	('55e93fd6-c6ff-4694-99a5-f58cb14a7015', 4, '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', 'Time off approved', 'Jun 8.', '{"id": "8d6ceed9-6a07-4596-a150-b23c9cd2b3d7", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
-	('6897971e-81b7-49ff-90fc-9a3a1aae3c18', 5, '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', 'New time-off request', 'Ana Ruiz, Jun 9. Vacation, 8 h.', '{"id": "0d38e4ca-b92c-43c1-bb0b-25b0852cc828", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
-	('11e35f4a-85e3-43b5-b1c9-c4e9a6ae3005', 6, '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', 'Time off denied', 'Jun 9. Reason: Too few drivers', '{"id": "0d38e4ca-b92c-43c1-bb0b-25b0852cc828", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
-	('9ef284ce-aedd-4503-9fea-e1034c19898e', 7, '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', 'New time-off request', 'Ana Ruiz, Jun 15 from 09:00. Vacation, 2.5 h.', '{"id": "8080c14e-6ad6-42e9-aaee-a34c28171b7a", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
-	('74024df1-440e-4468-beb9-8754532aa893', 8, '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', 'Unit 12 has a new issue', 'Brakes · Low, reported by Ana Ruiz.', '{"id": "bdb96138-2bba-4d74-845a-0ca187232066", "type": "issue"}', '2027-06-01 15:00:00+00', NULL, false),
-	('d93cb477-57d9-4b27-8abb-73b4e0c277d6', 9, '72bf552a-b1eb-4911-8348-b92e50015c0a', '73549e33-5aa1-4ea7-ac4c-42df9501e73d', 'Unit 12 has a new issue', 'Brakes · Low, reported by Ana Ruiz.', '{"id": "bdb96138-2bba-4d74-845a-0ca187232066", "type": "issue"}', '2027-06-01 15:00:00+00', NULL, false),
-	('25c74484-7098-4a9f-b323-d4139302f9c5', 10, '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', 'Unit 12: registration due in 9 days', 'The date is Jun 10, 2027. Open the vehicle to enter the new one.', '{"id": "98145c3a-a6ad-40c9-9656-0fed8fc6b168", "type": "vehicle"}', '2027-06-01 15:00:00+00', NULL, false),
-	('78afd3a1-47aa-4ba6-b80d-32c338f875bc', 11, '72bf552a-b1eb-4911-8348-b92e50015c0a', '73549e33-5aa1-4ea7-ac4c-42df9501e73d', 'Unit 12: registration due in 9 days', 'The date is Jun 10, 2027. Open the vehicle to enter the new one.', '{"id": "98145c3a-a6ad-40c9-9656-0fed8fc6b168", "type": "vehicle"}', '2027-06-01 15:00:00+00', NULL, false);
+	('79ae5d24-7e52-4d0c-ab4e-63f80333a0d7', 1, '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', 'Added to your schedule', '3 shifts, from Mon, Jun 7', '{"id": "2027-06-07", "type": "day"}', '2027-06-01 15:00:00+00', NULL, false),
+	('fb5d51c7-a09a-4e02-b342-4d12259b2515', 2, '929b901c-6619-4722-85d0-02018da344c6', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', 'Added to your schedule', '3 shifts, from Mon, Jun 7', '{"id": "2027-06-07", "type": "day"}', '2027-06-01 15:00:00+00', NULL, false),
+	('c11b20c2-bc42-4ea1-914b-13a396586ca5', 3, '929b901c-6619-4722-85d0-02018da344c6', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', 'Your shift was cancelled', 'Mon, Jun 7, 06:00–14:00', '{"id": "7b145e5b-557c-471a-9358-da3ba79b4ac4", "type": "shift"}', '2027-06-01 15:00:00+00', NULL, false),
+	('30283ed5-2e94-482c-a354-528757666c6e', 4, '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', 'Time off approved', 'Jun 8.', '{"id": "9135624f-a45c-4e94-8cf0-7e1ad65a12d1", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
+	('4c5f291e-89c2-4f90-b9b2-454091259ecb', 5, '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', 'New time-off request', 'Ana Ruiz, Jun 9. Vacation, 8 h.', '{"id": "fa219010-9491-494d-9de6-32e02edd1469", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
+	('bc5921d8-a4fd-4ab9-9ede-00f1fec35941', 6, '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', 'Time off denied', 'Jun 9. Reason: Too few drivers', '{"id": "fa219010-9491-494d-9de6-32e02edd1469", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
+	('3c19a26d-f29b-4061-8206-c8f4bbba67d8', 7, '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', 'New time-off request', 'Ana Ruiz, Jun 15 from 09:00. Vacation, 2.5 h.', '{"id": "67438c78-4338-498c-9d30-7b7ba9b4e839", "type": "timeoff"}', '2027-06-01 15:00:00+00', NULL, false),
+	('06235e0c-6ecc-402b-884a-08bacc271629', 8, '929b901c-6619-4722-85d0-02018da344c6', '1068a593-643e-4b1c-bd93-38257e107188', 'Unit 12 has a new issue', 'Brakes · Low, reported by Ana Ruiz.', '{"id": "ce765f17-6eb4-480c-90d9-ef0b1893ba92", "type": "issue"}', '2027-06-01 15:00:00+00', NULL, false),
+	('6be7ee77-a9b0-42e9-afc6-e56c118e7ca0', 9, '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', 'Unit 12 has a new issue', 'Brakes · Low, reported by Ana Ruiz.', '{"id": "ce765f17-6eb4-480c-90d9-ef0b1893ba92", "type": "issue"}', '2027-06-01 15:00:00+00', NULL, false),
+	('81026cda-270e-4c44-b307-c55e1590cda1', 10, '929b901c-6619-4722-85d0-02018da344c6', '1068a593-643e-4b1c-bd93-38257e107188', 'Unit 12: registration due in 9 days', 'The date is Jun 10, 2027. Open the vehicle to enter the new one.', '{"id": "4003d392-e7a7-4cc1-9364-403a59255bad", "type": "vehicle"}', '2027-06-01 15:00:00+00', NULL, false),
+	('8a4ad757-cf38-42d2-9bbb-042e4055242a', 11, '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', 'Unit 12: registration due in 9 days', 'The date is Jun 10, 2027. Open the vehicle to enter the new one.', '{"id": "4003d392-e7a7-4cc1-9364-403a59255bad", "type": "vehicle"}', '2027-06-01 15:00:00+00', NULL, false);
 
 INSERT INTO public.allowances VALUES
-	('72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', '8bfdd538-8fb5-4820-a47b-c339d9408563', 2027, 120);
+	('929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', '83ba58c0-ffe8-4bb4-a59e-0e6abdb40586', 2027, 120);
 
 INSERT INTO public.attempts VALUES
-	('invite:8UREGdrKqtDiPgVn_qZwyHrflusmFLflnqp5t-meDfY', 0, '2027-06-01 15:15:00+00'),
+	('invite:pN53U9HkCUJyZRSHnJcQefQRaqyr0_VV5jvi0OuDUjM', 0, '2027-06-01 15:15:00+00'),
 	('signUp:EsoXtJryKJQ28wPgFmAwoh5SXSZuIJJnQzgBqP1AcaA', 3, '2027-06-01 15:15:00+00'),
-	('invite:Ypp9Fg2O5feaPbRTEwuvAQUpDiuM2Q76k31KV8ToYRA', 0, '2027-06-01 15:15:00+00'),
-	('password:TPr8HnucX9xN9hBmGRa4bDNyyySotHgN5it-BT5d604', 0, '2027-06-01 15:15:00+00'),
-	('password:qA13Ll5u6JqYctjCK8nahgqohdaTwQvxKvkO6rioWOY', 1, '2027-06-01 15:15:00+00'),
-	('password:n9rbwbON1x8kyazWfCqyzLGdbO0peB00vys3Vc2Pvlc', 0, '2027-06-01 15:15:00+00');
+	('invite:BPCZiLgNGuqXGSw8DGJ1KJ0fsDv7bnYNw9LQ1Vol274', 0, '2027-06-01 15:15:00+00'),
+	('password:lP0YPbW0ZqSklprEXau_GJc1r5xqwWDI5PiDclXFiCY', 0, '2027-06-01 15:15:00+00'),
+	('password:jBJaJTL78AMkG5Hk75GweK5AHk9ZbVhJ6ApzLk53f04', 1, '2027-06-01 15:15:00+00'),
+	('password:_sohFVboMN7tHIrCCVBWJ8lIAnyNxqJU_JXnKTKVuFE', 0, '2027-06-01 15:15:00+00');
 
 INSERT INTO public.calendar_feeds VALUES
-	('4c24d1b8-a127-4c34-a2b8-59bca291c4a9', '72bf552a-b1eb-4911-8348-b92e50015c0a', '0603002f-4136-481a-b126-549def9aee78', 'yYIv3V11ilgr6Kob1UY4b-pYjExA95pYgG7BQah8K9Y', '2027-06-01 15:00:00+00');
+	('998cc04e-836f-455d-83db-9da7a1a0e71c', '929b901c-6619-4722-85d0-02018da344c6', 'd74c7a21-e204-492e-8eab-cd7fefd4d04c', 'tO8P-Bbk4yD8K3j5zSm8HGAf6OhbJSRbgAy5lRZVKjI', '2027-06-01 15:00:00+00');
 
 INSERT INTO public.companies VALUES
-	('72bf552a-b1eb-4911-8348-b92e50015c0a', 'Test Haul', 'America/Chicago', 'USD', 30, 8, '2027-06-01 15:00:00+00', 1);
+	('929b901c-6619-4722-85d0-02018da344c6', 'Test Haul', 'America/Chicago', 'USD', 30, 8, '2027-06-01 15:00:00+00', 1);
 
 INSERT INTO public.expenses VALUES
-	('3134daac-6a26-4beb-9a05-9b278249686a', '72bf552a-b1eb-4911-8348-b92e50015c0a', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', '2027-06-01', 'repair', 45000, 'USD', 'Lakeside Garage', 'bdb96138-2bba-4d74-845a-0ca187232066', NULL, 1),
-	('ad1d6d79-2fde-4b8b-ace2-e3594a3a824e', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'f5a1554f-34f9-4d01-bfa8-315db6c1967d', '2027-06-01', 'repair', 1250, 'USD', '', NULL, NULL, 1);
+	('53062c91-4357-46af-8bde-95979aed9eec', '929b901c-6619-4722-85d0-02018da344c6', '4003d392-e7a7-4cc1-9364-403a59255bad', '2027-06-01', 'repair', 45000, 'USD', 'Lakeside Garage', 'ce765f17-6eb4-480c-90d9-ef0b1893ba92', NULL, 1),
+	('bfbd219a-29ce-478a-8677-792ce6e80c18', '929b901c-6619-4722-85d0-02018da344c6', 'edbcfdc3-7964-40db-8822-d28061e103ac', '2027-06-01', 'repair', 1250, 'USD', '', NULL, NULL, 1);
 
 INSERT INTO public.holidays VALUES
-	('a116fbdd-23ac-48dc-8fb1-7478a7501cc2', '72bf552a-b1eb-4911-8348-b92e50015c0a', '2027-07-05', 'Independence Day');
+	('67aa39fb-22b3-4424-870c-cea2923fbfb3', '929b901c-6619-4722-85d0-02018da344c6', '2027-07-05', 'Independence Day');
 
 INSERT INTO public.idempotency_keys VALUES
-	('536b1505-fda2-4e3b-a075-477ab9112c47', '3bfb54e6-ebd7-4d67-8886-fe0d42187c19', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'g_T6vnfWDvbc5gkW6mCtHmG5mTMP78ouexLwbRsegGc', '{"id":"f93776ab-75c3-4498-8baa-384a219141f9","companyId":"72bf552a-b1eb-4911-8348-b92e50015c0a","unitNumber":"15","plate":"","makeModel":"","year":null,"registrationExpiry":null,"nextInspection":null,"status":"active","version":1}'),
-	('536b1505-fda2-4e3b-a075-477ab9112c47', '425e3a53-f568-4062-995e-3cb4d180477a', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'JETG3anH6zXVQ4Me1YgVLb0oRlWi6YSqkqLtQHTN7fM', '{"id":"bdb96138-2bba-4d74-845a-0ca187232066","companyId":"72bf552a-b1eb-4911-8348-b92e50015c0a","vehicleId":"98145c3a-a6ad-40c9-9656-0fed8fc6b168","reportedBy":"4c24d1b8-a127-4c34-a2b8-59bca291c4a9","category":"brakes","severity":"low","description":"Pedal goes soft","photoPaths":["/issues/bdb96138-2bba-4d74-845a-0ca187232066/photos/KNJxWmc0x8WKRnadnASvM1CFwghDfKIVe1Di1lgWa8I"],"status":"acknowledged","history":[{"at":"2027-06-01T15:00:00.000Z","by":"4c24d1b8-a127-4c34-a2b8-59bca291c4a9","note":"","status":"open"},{"at":"2027-06-01T15:00:00.000Z","by":"73549e33-5aa1-4ea7-ac4c-42df9501e73d","note":"Booked in","status":"acknowledged"}],"notes":[{"at":"2027-06-01T15:00:00.000Z","by":"6c0a8ed3-a964-4134-ac03-921758516d10","note":"Pads ordered"}],"createdAt":"2027-06-01T15:00:00.000Z"}');
+	('b00bd0c7-a619-4b39-acd6-5ac56dbcdbe7', 'b4b86019-7648-44aa-9d1d-f08f15ea729f', '929b901c-6619-4722-85d0-02018da344c6', 'N-ESCigJjG484O4sEcntGUo5X5nULR7vXFnctyiWxgU', '{"id":"1e3bc451-7d01-4ea5-a942-7eb1b89edb17","companyId":"929b901c-6619-4722-85d0-02018da344c6","unitNumber":"15","plate":"","makeModel":"","year":null,"registrationExpiry":null,"nextInspection":null,"status":"active","version":1}'),
+	('b00bd0c7-a619-4b39-acd6-5ac56dbcdbe7', 'bb312c3a-80b7-4cf3-9d00-bef9afaa603f', '929b901c-6619-4722-85d0-02018da344c6', 'KRtwSDkY-9q0xUgCVhif6clhz3IaaBKv1vb_q0CTuqE', '{"id":"ce765f17-6eb4-480c-90d9-ef0b1893ba92","companyId":"929b901c-6619-4722-85d0-02018da344c6","vehicleId":"4003d392-e7a7-4cc1-9364-403a59255bad","reportedBy":"998cc04e-836f-455d-83db-9da7a1a0e71c","category":"brakes","severity":"low","description":"Pedal goes soft","photoPaths":["/issues/ce765f17-6eb4-480c-90d9-ef0b1893ba92/photos/e14Hucn1Uokwisw0GxfSfbL7FybSpu0Nekx0Wa9-iQk"],"status":"acknowledged","history":[{"at":"2027-06-01T15:00:00.000Z","by":"998cc04e-836f-455d-83db-9da7a1a0e71c","note":"","status":"open"},{"at":"2027-06-01T15:00:00.000Z","by":"1068a593-643e-4b1c-bd93-38257e107188","note":"Booked in","status":"acknowledged"}],"notes":[{"at":"2027-06-01T15:00:00.000Z","by":"80afdd2e-8077-46a5-b795-14e68085e4ec","note":"Pads ordered"}],"createdAt":"2027-06-01T15:00:00.000Z"}');
 
 INSERT INTO public.invites VALUES
-	('fa25dece-05a2-4e0a-9951-104d47cde26d', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'C6UEJQRN', 'driver', NULL, '6c0a8ed3-a964-4134-ac03-921758516d10', '2027-06-08 15:00:00+00', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', false),
-	('6b415338-d1db-4f44-9480-2edc0d542dc0', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'RGVVU77F', 'fleet', NULL, '6c0a8ed3-a964-4134-ac03-921758516d10', '2027-06-08 15:00:00+00', '73549e33-5aa1-4ea7-ac4c-42df9501e73d', false),
-	('2597e6cb-fe1a-443e-9226-c4f49e2f0a9b', '72bf552a-b1eb-4911-8348-b92e50015c0a', '3CWFK9WY', 'driver', '342c83c2-3924-459c-bd9d-58c7d4cf6a78', '6c0a8ed3-a964-4134-ac03-921758516d10', '2027-06-08 15:00:00+00', NULL, false);
+	('05f6db14-5ad3-44b2-a325-03a116cbb837', '929b901c-6619-4722-85d0-02018da344c6', 'HDKQMYN3', 'driver', NULL, '80afdd2e-8077-46a5-b795-14e68085e4ec', '2027-06-08 15:00:00+00', '998cc04e-836f-455d-83db-9da7a1a0e71c', false),
+	('75034520-6da5-452b-abb1-4358f4167b44', '929b901c-6619-4722-85d0-02018da344c6', 'UHXKMMCU', 'fleet', NULL, '80afdd2e-8077-46a5-b795-14e68085e4ec', '2027-06-08 15:00:00+00', '1068a593-643e-4b1c-bd93-38257e107188', false),
+	('14dd2c1d-3b1e-4373-ad01-3fb958c389bf', '929b901c-6619-4722-85d0-02018da344c6', 'J4GQTJWN', 'driver', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', '80afdd2e-8077-46a5-b795-14e68085e4ec', '2027-06-08 15:00:00+00', NULL, false);
 
 INSERT INTO public.issues VALUES
-	('bdb96138-2bba-4d74-845a-0ca187232066', '72bf552a-b1eb-4911-8348-b92e50015c0a', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', 'brakes', 'low', 'Pedal goes soft', '{/issues/bdb96138-2bba-4d74-845a-0ca187232066/photos/KNJxWmc0x8WKRnadnASvM1CFwghDfKIVe1Di1lgWa8I}', 'acknowledged', '[{"at": "2027-06-01T15:00:00.000Z", "by": "4c24d1b8-a127-4c34-a2b8-59bca291c4a9", "note": "", "status": "open"}, {"at": "2027-06-01T15:00:00.000Z", "by": "73549e33-5aa1-4ea7-ac4c-42df9501e73d", "note": "Booked in", "status": "acknowledged"}]', '[{"at": "2027-06-01T15:00:00.000Z", "by": "6c0a8ed3-a964-4134-ac03-921758516d10", "note": "Pads ordered"}]', '2027-06-01 15:00:00+00');
+	('ce765f17-6eb4-480c-90d9-ef0b1893ba92', '929b901c-6619-4722-85d0-02018da344c6', '4003d392-e7a7-4cc1-9364-403a59255bad', '998cc04e-836f-455d-83db-9da7a1a0e71c', 'brakes', 'low', 'Pedal goes soft', '{/issues/ce765f17-6eb4-480c-90d9-ef0b1893ba92/photos/e14Hucn1Uokwisw0GxfSfbL7FybSpu0Nekx0Wa9-iQk}', 'acknowledged', '[{"at": "2027-06-01T15:00:00.000Z", "by": "998cc04e-836f-455d-83db-9da7a1a0e71c", "note": "", "status": "open"}, {"at": "2027-06-01T15:00:00.000Z", "by": "1068a593-643e-4b1c-bd93-38257e107188", "note": "Booked in", "status": "acknowledged"}]', '[{"at": "2027-06-01T15:00:00.000Z", "by": "80afdd2e-8077-46a5-b795-14e68085e4ec", "note": "Pads ordered"}]', '2027-06-01 15:00:00+00');
 
 INSERT INTO public.members VALUES
-	('6c0a8ed3-a964-4134-ac03-921758516d10', '72bf552a-b1eb-4911-8348-b92e50015c0a', '536b1505-fda2-4e3b-a075-477ab9112c47', 'Dana Price', 'admin', true, '', 60, NULL, '{}', NULL, true, 1),
-	('4c24d1b8-a127-4c34-a2b8-59bca291c4a9', '72bf552a-b1eb-4911-8348-b92e50015c0a', '0603002f-4136-481a-b126-549def9aee78', 'Ana Ruiz', 'driver', true, '', 60, NULL, '{}', NULL, true, 1),
-	('73549e33-5aa1-4ea7-ac4c-42df9501e73d', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'bb585f8d-8f9e-428c-ab77-85b7ca408075', 'Zoë O''Neil', 'fleet', true, '', 60, NULL, '{}', NULL, true, 1),
-	('342c83c2-3924-459c-bd9d-58c7d4cf6a78', '72bf552a-b1eb-4911-8348-b92e50015c0a', NULL, 'Ben Okafor', 'driver', true, '555 0142', 60, '{1,2,3,4}', '{}', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', true, 1);
+	('80afdd2e-8077-46a5-b795-14e68085e4ec', '929b901c-6619-4722-85d0-02018da344c6', 'b00bd0c7-a619-4b39-acd6-5ac56dbcdbe7', 'Dana Price', 'admin', true, '', 60, NULL, '{}', NULL, true, 1),
+	('998cc04e-836f-455d-83db-9da7a1a0e71c', '929b901c-6619-4722-85d0-02018da344c6', 'd74c7a21-e204-492e-8eab-cd7fefd4d04c', 'Ana Ruiz', 'driver', true, '', 60, NULL, '{}', NULL, true, 1),
+	('1068a593-643e-4b1c-bd93-38257e107188', '929b901c-6619-4722-85d0-02018da344c6', 'da954956-9296-4c09-8dba-43514c939407', 'Zoë O''Neil', 'fleet', true, '', 60, NULL, '{}', NULL, true, 1),
+	('1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', '929b901c-6619-4722-85d0-02018da344c6', NULL, 'Ben Okafor', 'driver', true, '555 0142', 60, '{1,2,3,4}', '{}', '4003d392-e7a7-4cc1-9364-403a59255bad', true, 1);
 
 INSERT INTO public.photos VALUES
-	('72bf552a-b1eb-4911-8348-b92e50015c0a', 'bdb96138-2bba-4d74-845a-0ca187232066', 'KNJxWmc0x8WKRnadnASvM1CFwghDfKIVe1Di1lgWa8I', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080008000803012200021101031101ffc4001500010100000000000000000000000000000007ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000608ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009d001ca45fffd9');
+	('929b901c-6619-4722-85d0-02018da344c6', 'ce765f17-6eb4-480c-90d9-ef0b1893ba92', 'e14Hucn1Uokwisw0GxfSfbL7FybSpu0Nekx0Wa9-iQk', '\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc0001108001e002803012200021101031101ffc4001500010100000000000000000000000000000007ffc40014100100000000000000000000000000000000ffc400160101010100000000000000000000000000000608ffc40014110100000000000000000000000000000000ffda000c03010002110311003f009d008e6910000000000000007fffd9');
 
 INSERT INTO public.reminders VALUES
-	('72bf552a-b1eb-4911-8348-b92e50015c0a', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', 'registration', '2027-06-10', '{30}');
+	('929b901c-6619-4722-85d0-02018da344c6', '4003d392-e7a7-4cc1-9364-403a59255bad', 'registration', '2027-06-10', '{30}');
 
 INSERT INTO public.reset_codes VALUES
-	('0603002f-4136-481a-b126-549def9aee78', 'K5yez8ahTIEOHH6QVJWw9AMxT7ovkl0n-93jbVIFtCU', '2027-06-01 16:00:00+00');
+	('d74c7a21-e204-492e-8eab-cd7fefd4d04c', 'A8BlhFq6bNd1J68HAkOI93W-8Kd7JzeczoDo_XzwgtA', '2027-06-01 16:00:00+00');
 
 INSERT INTO public.rules VALUES
-	('bf961c51-7588-4d89-a52f-87670b50a72f', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'Early', '{1,2,3}', '06:00', '14:00', 2, 3, '{4c24d1b8-a127-4c34-a2b8-59bca291c4a9,342c83c2-3924-459c-bd9d-58c7d4cf6a78}', '2027-06-07', '2027-06-13', false, '2027-06-13', '2027-06-01', 1);
+	('5e4981a9-cac6-4be7-9e97-03e74f8845db', '929b901c-6619-4722-85d0-02018da344c6', 'Early', '{1,2,3}', '06:00', '14:00', 2, 3, '{998cc04e-836f-455d-83db-9da7a1a0e71c,1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834}', '2027-06-07', '2027-06-13', false, '2027-06-13', '2027-06-01', 1);
 
 INSERT INTO public.sessions VALUES
-	('a2e1674a-4369-4fd6-a345-c3a2f6c382a8', 'jsh1ZJEElOXeEUdB3cH4tAPRluRjMmvhtjAvdPKke1g', '536b1505-fda2-4e3b-a075-477ab9112c47', '2027-07-01 15:00:00+00', NULL, NULL),
-	('644e2dc3-f6da-4b0a-8538-723b6a10b6e7', 'QD990JIrGUH5efAU7S4zsxxDUyrl-fUiomw8EdM5hO0', '0603002f-4136-481a-b126-549def9aee78', '2027-07-01 15:00:00+00', NULL, NULL),
-	('70764a74-af32-449b-8312-24a0add09a56', 'yUhZwmtJFzwj-Kg7w4evM5sBLoYi44vWl2OK6_zns1E', 'bb585f8d-8f9e-428c-ab77-85b7ca408075', '2027-07-01 15:00:00+00', NULL, NULL),
-	('57ce6202-e232-4b81-aa17-b99e74274797', '_eZ1HTcXJzG71ayR_JYJCER2virM4saekbJF458mYGA', '536b1505-fda2-4e3b-a075-477ab9112c47', '2027-07-01 15:00:00+00', NULL, NULL);
+	('0c88dc27-d56f-4fac-9da2-f18fc0f425bb', 'Z_vaxgD6J_8pB2yzoVAnjPvq85IswuMVtk1NBfm20Xo', 'b00bd0c7-a619-4b39-acd6-5ac56dbcdbe7', '2027-07-01 15:00:00+00', NULL, NULL),
+	('d4040626-1b78-42cb-964d-536abead270f', 'vWMG7KcZB_9fdeyzFsOGu7WufKl-IbjSaGnvCPk3LVk', 'd74c7a21-e204-492e-8eab-cd7fefd4d04c', '2027-07-01 15:00:00+00', NULL, NULL),
+	('c7fc05fe-fc92-4d82-93b7-3508d41e373e', 'Qhr7iG64hJxpjJIXtp6kUhoOD9fpyvXljfhKxp9rZwI', 'da954956-9296-4c09-8dba-43514c939407', '2027-07-01 15:00:00+00', NULL, NULL),
+	('6a24258e-ddd1-40dd-ab53-ec5c82d59eee', 'C1KKk9M9DGrje-YnX3L8OCuua0ImeZUt66y-dbn3XOo', 'b00bd0c7-a619-4b39-acd6-5ac56dbcdbe7', '2027-07-01 15:00:00+00', NULL, NULL);
 
 INSERT INTO public.shifts VALUES
-	('6c995efa-726a-4a17-97b3-f10d0f567713', '72bf552a-b1eb-4911-8348-b92e50015c0a', '342c83c2-3924-459c-bd9d-58c7d4cf6a78', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', '2027-06-08', '06:00', '14:00', '2027-06-08 11:00:00+00', '2027-06-08 19:00:00+00', 'rule', 'bf961c51-7588-4d89-a52f-87670b50a72f', 'scheduled', NULL, '{}', NULL, false, false, 1),
-	('6ab2dae3-e45a-4ed8-8696-695dfa2e9651', '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', NULL, '2027-06-09', '06:00', '14:00', '2027-06-09 11:00:00+00', '2027-06-09 19:00:00+00', 'rule', 'bf961c51-7588-4d89-a52f-87670b50a72f', 'scheduled', NULL, '{}', NULL, false, false, 1),
-	('b7a211cb-c05c-4ebb-b2af-e8338ce9ea69', '72bf552a-b1eb-4911-8348-b92e50015c0a', '342c83c2-3924-459c-bd9d-58c7d4cf6a78', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', '2027-06-09', '06:00', '14:00', '2027-06-09 11:00:00+00', '2027-06-09 19:00:00+00', 'rule', 'bf961c51-7588-4d89-a52f-87670b50a72f', 'scheduled', NULL, '{}', NULL, false, false, 1),
-	('19571784-b127-460f-856c-2472f74688b9', '72bf552a-b1eb-4911-8348-b92e50015c0a', '342c83c2-3924-459c-bd9d-58c7d4cf6a78', '98145c3a-a6ad-40c9-9656-0fed8fc6b168', '2027-06-07', '06:00', '14:00', '2027-06-07 11:00:00+00', '2027-06-07 19:00:00+00', 'rule', 'bf961c51-7588-4d89-a52f-87670b50a72f', 'cancelled', 'by_hand', '{}', NULL, false, false, 2),
-	('5683a59d-5d48-4bff-a89e-bf628a5821d6', '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', NULL, '2027-06-07', '06:00', '14:00', '2027-06-07 11:00:00+00', '2027-06-07 19:00:00+00', 'rule', 'bf961c51-7588-4d89-a52f-87670b50a72f', 'scheduled', NULL, '{}', NULL, false, true, 2),
-	('23d2a31e-bfaf-466a-a565-db8051a3067c', '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', NULL, '2027-06-03', '06:00', '14:00', '2027-06-03 11:00:00+00', '2027-06-03 19:00:00+00', 'self', NULL, 'scheduled', NULL, '{}', NULL, true, false, 1),
-	('064ae6c7-82ee-407e-865b-212b0e0859d1', '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', NULL, '2027-06-10', '06:00', '14:00', '2027-06-10 11:00:00+00', '2027-06-10 19:00:00+00', 'self', NULL, 'scheduled', NULL, '{}', NULL, true, false, 1),
-	('71e11b64-ce6f-47f2-b000-90c7d094958f', '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', NULL, '2027-06-11', '06:00', '14:00', '2027-06-11 11:00:00+00', '2027-06-11 19:00:00+00', 'self', NULL, 'scheduled', NULL, '{}', NULL, true, false, 1),
-	('000ab98f-1bb3-4708-a8f4-a962f087b8c3', '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', NULL, '2027-06-08', '06:00', '14:00', '2027-06-08 11:00:00+00', '2027-06-08 19:00:00+00', 'rule', 'bf961c51-7588-4d89-a52f-87670b50a72f', 'cancelled', 'time_off', '{}', NULL, false, false, 2);
+	('1724c4b1-6b45-497c-9ba5-61edc3a991ec', '929b901c-6619-4722-85d0-02018da344c6', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', '4003d392-e7a7-4cc1-9364-403a59255bad', '2027-06-08', '06:00', '14:00', '2027-06-08 11:00:00+00', '2027-06-08 19:00:00+00', 'rule', '5e4981a9-cac6-4be7-9e97-03e74f8845db', 'scheduled', NULL, '{}', NULL, false, false, 1),
+	('03e92299-9d96-490c-b7a3-3a9624605910', '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', NULL, '2027-06-09', '06:00', '14:00', '2027-06-09 11:00:00+00', '2027-06-09 19:00:00+00', 'rule', '5e4981a9-cac6-4be7-9e97-03e74f8845db', 'scheduled', NULL, '{}', NULL, false, false, 1),
+	('b29e6bd1-f89d-4c61-bd0e-2c0007b439d7', '929b901c-6619-4722-85d0-02018da344c6', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', '4003d392-e7a7-4cc1-9364-403a59255bad', '2027-06-09', '06:00', '14:00', '2027-06-09 11:00:00+00', '2027-06-09 19:00:00+00', 'rule', '5e4981a9-cac6-4be7-9e97-03e74f8845db', 'scheduled', NULL, '{}', NULL, false, false, 1),
+	('7b145e5b-557c-471a-9358-da3ba79b4ac4', '929b901c-6619-4722-85d0-02018da344c6', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834', '4003d392-e7a7-4cc1-9364-403a59255bad', '2027-06-07', '06:00', '14:00', '2027-06-07 11:00:00+00', '2027-06-07 19:00:00+00', 'rule', '5e4981a9-cac6-4be7-9e97-03e74f8845db', 'cancelled', 'by_hand', '{}', NULL, false, false, 2),
+	('5b701111-40fb-4ace-8a47-e95f1d9fd638', '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', NULL, '2027-06-07', '06:00', '14:00', '2027-06-07 11:00:00+00', '2027-06-07 19:00:00+00', 'rule', '5e4981a9-cac6-4be7-9e97-03e74f8845db', 'scheduled', NULL, '{}', NULL, false, true, 2),
+	('4753e482-8229-4afd-9809-287cf459c94b', '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', NULL, '2027-06-03', '06:00', '14:00', '2027-06-03 11:00:00+00', '2027-06-03 19:00:00+00', 'self', NULL, 'scheduled', NULL, '{}', NULL, true, false, 1),
+	('49b6a632-e7ba-4ab1-b58d-1f70280517a1', '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', NULL, '2027-06-10', '06:00', '14:00', '2027-06-10 11:00:00+00', '2027-06-10 19:00:00+00', 'self', NULL, 'scheduled', NULL, '{}', NULL, true, false, 1),
+	('8eb82572-cd2b-43fa-9cae-5de5ab9657eb', '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', NULL, '2027-06-11', '06:00', '14:00', '2027-06-11 11:00:00+00', '2027-06-11 19:00:00+00', 'self', NULL, 'scheduled', NULL, '{}', NULL, true, false, 1),
+	('44ee5335-38b7-44e3-96ff-241e30c8ebf0', '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', NULL, '2027-06-08', '06:00', '14:00', '2027-06-08 11:00:00+00', '2027-06-08 19:00:00+00', 'rule', '5e4981a9-cac6-4be7-9e97-03e74f8845db', 'cancelled', 'time_off', '{}', NULL, false, false, 2);
 
 INSERT INTO public.sign_in_codes VALUES
-	('44IqjmvfNFHF1w1Iopv9onIoKdDrW9tYJeRvOTaWrgY', '0603002f-4136-481a-b126-549def9aee78', '-3UOSJRowLUU0q9l-QwxmiwcYUX_mehIHF88SdtLAO0', '2027-06-01 15:01:00+00');
+	('FZxT77EciAo6iTzKfCoR8E3WIec7DplaYronzqGsyAU', 'd74c7a21-e204-492e-8eab-cd7fefd4d04c', 'AbLKOWFTBSVcfYfQ1PCFHx2YcPW9DpfO6Lrp8Z_t_jg', '2027-06-01 15:01:00+00');
 
 INSERT INTO public.slot_exclusions VALUES
-	('72bf552a-b1eb-4911-8348-b92e50015c0a', '2027-06-07', 'bf961c51-7588-4d89-a52f-87670b50a72f', '342c83c2-3924-459c-bd9d-58c7d4cf6a78'),
-	('72bf552a-b1eb-4911-8348-b92e50015c0a', '2027-06-08', 'bf961c51-7588-4d89-a52f-87670b50a72f', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9');
+	('929b901c-6619-4722-85d0-02018da344c6', '2027-06-07', '5e4981a9-cac6-4be7-9e97-03e74f8845db', '1bdd6b5a-f06b-4e06-88a5-ca2b4a75e834'),
+	('929b901c-6619-4722-85d0-02018da344c6', '2027-06-08', '5e4981a9-cac6-4be7-9e97-03e74f8845db', '998cc04e-836f-455d-83db-9da7a1a0e71c');
 
 INSERT INTO public.time_off_requests VALUES
-	('8d6ceed9-6a07-4596-a150-b23c9cd2b3d7', '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', '8bfdd538-8fb5-4820-a47b-c339d9408563', '2027-06-08', '2027-06-08', NULL, NULL, NULL, 8, '{2027-06-08}', 'Moving house', 'approved', '6c0a8ed3-a964-4134-ac03-921758516d10', NULL, '2027-06-01 15:00:00+00'),
-	('0d38e4ca-b92c-43c1-bb0b-25b0852cc828', '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', '8bfdd538-8fb5-4820-a47b-c339d9408563', '2027-06-09', '2027-06-09', NULL, NULL, NULL, 8, '{2027-06-09}', '', 'denied', '6c0a8ed3-a964-4134-ac03-921758516d10', 'Too few drivers', '2027-06-01 15:00:00+00'),
-	('8080c14e-6ad6-42e9-aaee-a34c28171b7a', '72bf552a-b1eb-4911-8348-b92e50015c0a', '4c24d1b8-a127-4c34-a2b8-59bca291c4a9', '8bfdd538-8fb5-4820-a47b-c339d9408563', '2027-06-15', '2027-06-15', 2.5, '09:00', NULL, 2.5, '{2027-06-15}', '', 'pending', NULL, NULL, '2027-06-01 15:00:00+00'),
-	('a05c1593-cf93-45fc-aebb-9d338a019bac', '72bf552a-b1eb-4911-8348-b92e50015c0a', '6c0a8ed3-a964-4134-ac03-921758516d10', '8bfdd538-8fb5-4820-a47b-c339d9408563', '2027-06-21', '2027-06-21', NULL, NULL, NULL, 8, '{2027-06-21}', '', 'pending', NULL, NULL, '2027-06-01 15:00:00+00');
+	('9135624f-a45c-4e94-8cf0-7e1ad65a12d1', '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', '83ba58c0-ffe8-4bb4-a59e-0e6abdb40586', '2027-06-08', '2027-06-08', NULL, NULL, NULL, NULL, 8, '{2027-06-08}', 'Moving house', 'approved', '80afdd2e-8077-46a5-b795-14e68085e4ec', NULL, '2027-06-01 15:00:00+00'),
+	('fa219010-9491-494d-9de6-32e02edd1469', '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', '83ba58c0-ffe8-4bb4-a59e-0e6abdb40586', '2027-06-09', '2027-06-09', NULL, NULL, NULL, NULL, 8, '{2027-06-09}', '', 'denied', '80afdd2e-8077-46a5-b795-14e68085e4ec', 'Too few drivers', '2027-06-01 15:00:00+00'),
+	('67438c78-4338-498c-9d30-7b7ba9b4e839', '929b901c-6619-4722-85d0-02018da344c6', '998cc04e-836f-455d-83db-9da7a1a0e71c', '83ba58c0-ffe8-4bb4-a59e-0e6abdb40586', '2027-06-15', '2027-06-15', 2.5, '09:00', NULL, NULL, 2.5, '{2027-06-15}', '', 'pending', NULL, NULL, '2027-06-01 15:00:00+00'),
+	('65747d09-61ac-4e7b-b5c6-2ebb14101561', '929b901c-6619-4722-85d0-02018da344c6', '80afdd2e-8077-46a5-b795-14e68085e4ec', '83ba58c0-ffe8-4bb4-a59e-0e6abdb40586', '2027-06-21', '2027-06-21', NULL, NULL, NULL, NULL, 8, '{2027-06-21}', '', 'pending', NULL, NULL, '2027-06-01 15:00:00+00');
 
 INSERT INTO public.time_off_types VALUES
-	('8bfdd538-8fb5-4820-a47b-c339d9408563', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'Vacation', 'vacation', true, false, 1),
-	('d03b0825-ad3c-4de0-b13e-ded63fe78fcf', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'Sick', 'sick', true, false, 1),
-	('f98ee5ee-60fc-426a-a90f-8a515f75733b', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'Personal', 'personal', true, false, 1),
-	('df7e396b-32a0-4765-a32e-74a92acebad5', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'Other', 'other', false, true, 1),
-	('0ec0a8f7-2d69-45fe-b953-8b1f048f150f', '72bf552a-b1eb-4911-8348-b92e50015c0a', 'Jury duty', 'other', true, true, 1);
+	('83ba58c0-ffe8-4bb4-a59e-0e6abdb40586', '929b901c-6619-4722-85d0-02018da344c6', 'Vacation', 'vacation', true, false, 1),
+	('70f24aea-ed7e-4b45-b220-e97d80516c5a', '929b901c-6619-4722-85d0-02018da344c6', 'Sick', 'sick', true, false, 1),
+	('b8e0770b-6041-47b1-881d-eef477e174d3', '929b901c-6619-4722-85d0-02018da344c6', 'Personal', 'personal', true, false, 1),
+	('caebe91d-4bfa-479d-8cb1-efea0574a825', '929b901c-6619-4722-85d0-02018da344c6', 'Other', 'other', false, true, 1),
+	('c954b764-d235-4ac9-b5d6-3e0d924c4086', '929b901c-6619-4722-85d0-02018da344c6', 'Jury duty', 'other', true, true, 1);
 
 INSERT INTO public.vehicles VALUES
-	('98145c3a-a6ad-40c9-9656-0fed8fc6b168', '72bf552a-b1eb-4911-8348-b92e50015c0a', '12', 'KD 4471', 'Ford Transit', 2022, '2027-06-10', '2027-11-01', 'active', 1),
-	('f5a1554f-34f9-4d01-bfa8-315db6c1967d', '72bf552a-b1eb-4911-8348-b92e50015c0a', '14', '', '', NULL, NULL, NULL, 'active', 1),
-	('3523243a-9a3c-44c0-afc7-5b2e1b96e19a', '72bf552a-b1eb-4911-8348-b92e50015c0a', '3', '', '', NULL, NULL, NULL, 'active', 1),
-	('f93776ab-75c3-4498-8baa-384a219141f9', '72bf552a-b1eb-4911-8348-b92e50015c0a', '15', '', '', NULL, NULL, NULL, 'active', 1);
+	('4003d392-e7a7-4cc1-9364-403a59255bad', '929b901c-6619-4722-85d0-02018da344c6', '12', 'KD 4471', 'Ford Transit', 2022, '2027-06-10', '2027-11-01', 'active', 1),
+	('edbcfdc3-7964-40db-8822-d28061e103ac', '929b901c-6619-4722-85d0-02018da344c6', '14', '', '', NULL, NULL, NULL, 'active', 1),
+	('6fa23cbd-7666-4972-8cbd-af22c63414c6', '929b901c-6619-4722-85d0-02018da344c6', '3', '', '', NULL, NULL, NULL, 'active', 1),
+	('1e3bc451-7d01-4ea5-a942-7eb1b89edb17', '929b901c-6619-4722-85d0-02018da344c6', '15', '', '', NULL, NULL, NULL, 'active', 1);
 
 SELECT pg_catalog.setval('drizzle.__drizzle_migrations_id_seq', 2, true);
 
