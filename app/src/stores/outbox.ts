@@ -67,7 +67,6 @@ export class Outbox {
   readonly latestRefused = createStore<{ entry?: Entry }>(() => ({}));
   /** The submitters who still wait for an answer, by entry id. */
   private readonly waiting = new Map<string, Submitter>();
-  /** Whatever changes the entries takes a turn, since it reads them before it writes. */
   private readonly turns = new Turns();
   private hasSavedAny = false;
 

@@ -1,9 +1,9 @@
+import type { Work } from '../async/work';
 import { groupBy } from '../lists/group-by';
 import type { Slot } from '../schedule/slots';
 import { fillByChains } from './chains';
 import type { Draft } from './draft';
 import { fillWithFreeDrivers, maximumOf, minimumOf, type Target } from './fill';
-import type { Work } from './work';
 import { mondayOfSlot } from './workload';
 
 /** Going up in stages keeps the first days of a week from taking all of its spare hours. */

@@ -2,11 +2,11 @@
  * When nobody is free for a slot, a driver moves over from another slot, someone else moves into
  * the seat that they left, and so on until a free driver ends the chain.
  */
+import type { Work } from '../async/work';
 import type { Slot } from '../schedule/slots';
 import { type Draft, type Seat, seatFor } from './draft';
 import type { Target } from './fill';
 import { seatsInTheWay } from './in-the-way';
-import type { Work } from './work';
 
 interface Chain {
   left: Seat[];

@@ -1,8 +1,8 @@
+import type { Work } from '../async/work';
 import { minutesOf } from '../calendar/span';
 import type { RosterDriver } from '../schedule/roster';
 import type { Slot } from '../schedule/slots';
 import { type Draft, type Seat, seatFor } from './draft';
-import type { Work } from './work';
 import { compareWorkloads, leastLoadedFirst, workloadOf } from './workload';
 
 const MAX_PASSES = 4;

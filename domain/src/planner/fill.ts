@@ -1,7 +1,7 @@
+import type { Work } from '../async/work';
 import { minutesOf } from '../calendar/span';
 import type { Slot } from '../schedule/slots';
 import type { Draft } from './draft';
-import type { Work } from './work';
 import { leastLoadedFirst } from './workload';
 
 /** How many drivers a step aims to have in a slot. */

@@ -1,3 +1,4 @@
+import type { Work } from '../async/work';
 import type { CalendarDate } from '../calendar/dates';
 import { groupBy } from '../lists/group-by';
 import { sumOf } from '../lists/sum-of';
@@ -7,7 +8,6 @@ import type { Draft } from './draft';
 import { fillWithFreeDrivers, minimumOf } from './fill';
 import { seededRandom } from './random';
 import { WeekOfSwaps } from './swaps';
-import type { Work } from './work';
 import { mondayOfSlot } from './workload';
 
 // Effort is counted in offers and rounds, never in time, so a slow machine makes the same plan.

@@ -1,4 +1,5 @@
 /** The planner's steps, in order. docs/planner.md tells the same story in words. */
+import type { Work } from '../async/work';
 import type { Duty, Roster } from '../schedule/roster';
 import type { ShortSlot } from '../schedule/rule';
 import type { Slot } from '../schedule/slots';
@@ -14,7 +15,6 @@ import { findShortSlots } from './short-slots';
 import { giveFirstDrivers, spreadShortage } from './spread-shortage';
 import { skipsSomeoneEveryWeek, takeTurns } from './take-turns';
 import { giveUsualVehicles } from './usual-vehicles';
-import type { Work } from './work';
 
 export interface PlanRequest {
   /** Holds every member of the company. The plan's duties are added to it. */

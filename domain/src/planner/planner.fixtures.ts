@@ -1,8 +1,8 @@
+import { withoutPausing } from '../async/work';
 import { Roster } from '../schedule/roster';
 import { CHICAGO, driver } from '../schedule/schedule.fixtures';
 import { slotsIn } from '../schedule/slots';
 import { planShifts } from './plan';
-import { withoutPausing } from './work';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 /** Monday to Sunday. */

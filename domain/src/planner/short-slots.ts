@@ -1,3 +1,4 @@
+import type { Work } from '../async/work';
 import { groupBy } from '../lists/group-by';
 import { coverageOf, type Crew, healthOf } from '../schedule/coverage';
 import type { Roster } from '../schedule/roster';
@@ -6,7 +7,6 @@ import type { Slot } from '../schedule/slots';
 import { countOf } from '../text/count-of';
 import type { Obstacle, Obstacles } from './obstacles';
 import { workingIn } from './staffing';
-import type { Work } from './work';
 
 /** A driver with no obstacle is only left out of a required seat when a later slot needs them. */
 type Reason = Obstacle | 'kept_for_later';

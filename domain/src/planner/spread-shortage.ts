@@ -1,9 +1,9 @@
+import type { Work } from '../async/work';
 import type { RosterDriver } from '../schedule/roster';
 import type { Slot } from '../schedule/slots';
 import { addByChain } from './chains';
 import { type Draft, seatFor } from './draft';
 import { minimumOf } from './fill';
-import type { Work } from './work';
 
 /** How much of its minimum a slot has, from 0 to 1. */
 function shareOf(draft: Draft, slot: Slot): number {

@@ -2,6 +2,7 @@
  * Chains stop when everyone's spare hours are too few for one more shift. Random swaps move those
  * hours around until some add up to a shift. No swap loses a seat.
  */
+import type { Work } from '../async/work';
 import type { CalendarDate } from '../calendar/dates';
 import type { RosterDriver } from '../schedule/roster';
 import type { Slot } from '../schedule/slots';
@@ -9,7 +10,6 @@ import { type Draft, type Seat, seatFor } from './draft';
 import { minimumOf } from './fill';
 import { seatsInTheWay } from './in-the-way';
 import { pickFrom, type Random } from './random';
-import type { Work } from './work';
 import { hasHoursFor, spareMinutes } from './workload';
 
 const COLLEAGUES_ASKED = 8;

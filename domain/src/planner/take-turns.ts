@@ -1,9 +1,9 @@
+import type { Work } from '../async/work';
 import type { Roster } from '../schedule/roster';
 import type { Rule } from '../schedule/rule';
 import type { Slot } from '../schedule/slots';
 import type { Draft } from './draft';
 import { hasShiftFor } from './staffing';
-import type { Work } from './work';
 
 /** The rule's drivers, starting with the one after `lastUid` and going round. */
 function lineAfter(lastUid: string | undefined, { driverUids }: Rule): string[] {

@@ -1,6 +1,6 @@
+import type { Work } from '../async/work';
 import type { Duty, Roster } from '../schedule/roster';
 import { withBestVehicle } from '../schedule/rulebook';
-import type { Work } from './work';
 
 /** Where two drivers share a vehicle, the duty that comes first gets it. */
 export function* giveUsualVehicles(duties: Duty[], roster: Roster): Work<Duty[]> {

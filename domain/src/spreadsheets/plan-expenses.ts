@@ -1,7 +1,7 @@
+import type { Work } from '../async/work';
 import type { Expense } from '../fleet/expense';
 import { unitLabel, type Vehicle } from '../fleet/vehicle';
 import { groupBy } from '../lists/group-by';
-import type { Work } from '../planner/work';
 import { looseKey, quoted } from './cells';
 import { objectionToCurrency, otherCurrencyWarning, soleOtherCurrency } from './currencies';
 import type { ExpenseValues } from './expense-file';

@@ -6,9 +6,9 @@ import { Injectable } from '@nestjs/common';
 import { CompanyData } from '../database/company-data';
 import type { Write } from '../database/scope';
 import type { Caller } from '../http/access';
+import { inSlices } from '../in-slices';
 import { tellDrivers } from '../schedule/shift-alerts';
 import { lastsUntil, loadRule, loadRules } from '../schedule/slot-queries';
-import { inSlices } from './in-slices';
 import { loadPlanning } from './load-planning';
 import { markGenerated, saveDuties } from './save-plan';
 

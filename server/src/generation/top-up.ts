@@ -8,8 +8,8 @@ import { lt } from 'drizzle-orm';
 import { membersWith } from '../alerts/new-alert';
 import type { LockedScope } from '../database/scope';
 import { rules } from '../database/tables/schedule';
+import { inSlices } from '../in-slices';
 import { lastsUntil, loadRules } from '../schedule/slot-queries';
-import { inSlices } from './in-slices';
 import { loadPlanning } from './load-planning';
 import { markGenerated, saveDuties } from './save-plan';
 

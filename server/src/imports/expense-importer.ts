@@ -7,7 +7,7 @@ import { inBatches } from '../database/rows';
 import { inCompany, type Scope, type Write } from '../database/scope';
 import { expenses } from '../database/tables/expenses';
 import { loadVehicle, loadVehicles } from '../fleet/vehicle-queries';
-import { inSlices } from '../generation/in-slices';
+import { inSlices } from '../in-slices';
 import { digestOf } from '../sign-in/secrets';
 import type { Importer } from './importer';
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurnOfEventLoop } from 'node:timers/promises';
-import type { Work } from '@dutylane/domain/planner/work';
+import type { Work } from '@dutylane/domain/async/work';
 
 /** Another request waits this long for each of its queries, so it is kept very short. */
 const SLICE_MS = 0.5;
