@@ -1,7 +1,7 @@
 import { can, type Role } from '@dutylane/domain/team/permissions';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/shared/Icon';
 import { Tap } from '../components/shared/Tap';
@@ -36,6 +36,7 @@ export function TabBar({ role, current, onSelect }: Props): ReactElement {
   // Android's back button returns to Schedule before it leaves the app.
   useFocusEffect(
     useCallback(() => {
+      if (Platform.OS !== 'android') return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         if (current !== 'Schedule') onSelect('Schedule');
         return current !== 'Schedule';
