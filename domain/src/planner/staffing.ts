@@ -2,11 +2,11 @@
 import { overlaps } from '../calendar/span';
 import type { Roster, RosterDriver } from '../schedule/roster';
 import type { Slot } from '../schedule/slots';
-import { keepsFrom } from '../time-off/absence';
+import { takesWholeDay } from '../time-off/absence';
 
 /** As in coverage, a night shift that runs into its driver's day off does not count for that day. */
 function isOnDuty({ duties, absences }: RosterDriver, slot: Slot): boolean {
-  const hasDayOff = absences.some((absence) => !absence.hours && keepsFrom(absence, slot.when));
+  const hasDayOff = absences.some((absence) => takesWholeDay(absence, slot.when.date));
   return !hasDayOff && duties.some(({ when }) => overlaps(when, slot.when));
 }
 

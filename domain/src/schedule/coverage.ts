@@ -5,7 +5,7 @@ import { localDate, localTime } from '../calendar/zone';
 import { groupBy } from '../lists/group-by';
 import { keptIn } from '../lists/kept-in';
 import { sumOf } from '../lists/sum-of';
-import { type Absence, keepsFrom } from '../time-off/absence';
+import { type Absence, takesWholeDay } from '../time-off/absence';
 import type { Slot } from './slots';
 import { type ShiftTimes, timesOf, type Timing } from './timing';
 
@@ -96,7 +96,7 @@ interface Turnout {
 
 /** A night shift may run into its driver's day off. They don't count for that day's slots. */
 function turnoutDuring(when: Timing, allCrews: Crew[], absences: Absence[]): Turnout {
-  const daysOff = absences.filter((absence) => !absence.hours && keepsFrom(absence, when));
+  const daysOff = absences.filter((absence) => takesWholeDay(absence, when.date));
   const away = new Set(daysOff.map((absence) => absence.driverUid));
   const crews = allCrews
     .filter((crew) => overlaps(crew, when))

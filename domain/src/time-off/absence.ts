@@ -28,6 +28,10 @@ export function absenceOf(request: TimeAway & { driverUid: string }, timezone: s
   return { driverUid: request.driverUid, ...datesOf(request), hours };
 }
 
+export function takesWholeDay(absence: Absence, date: CalendarDate): boolean {
+  return !absence.hours && isWithin(date, absence);
+}
+
 /** Whole days take the shifts that start on them. Part of a day takes the shifts that it overlaps. */
 export function keepsFrom(absence: Absence, shift: Span & { date: CalendarDate }): boolean {
   if (absence.hours) return overlaps(absence.hours, shift);
