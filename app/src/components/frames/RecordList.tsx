@@ -12,7 +12,8 @@ import { NoData } from './NoData';
 export const LIST_FOOT = 88;
 
 interface Props<Item> {
-  reading: Reading<unknown>;
+  /** Left out for items that are already at hand. */
+  reading?: Reading<unknown>;
   /** A string among the items is a section's title. */
   items: (Item | string)[] | undefined;
   keyOf: (item: Item) => string;
@@ -38,7 +39,7 @@ export function RecordList<Item extends object>({
   onEndReached,
 }: Props<Item>): ReactElement {
   const pull = usePullToRefresh();
-  const hasData = reading.data !== undefined;
+  const hasData = !reading || reading.data !== undefined;
   return (
     <FlashList
       {...pull}

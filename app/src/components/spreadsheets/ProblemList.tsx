@@ -33,7 +33,6 @@ interface Props {
 export function ProblemList({ title, problems, children }: Props): ReactElement {
   return (
     <RecordList
-      reading={{ data: problems, failure: undefined }}
       header={children}
       items={section(title, problems)}
       keyOf={({ row, column, message }) => `${row} ${column} ${message}`}

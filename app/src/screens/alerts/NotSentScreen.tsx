@@ -66,7 +66,6 @@ export function NotSentScreen(): ReactElement {
   return (
     <Screen title="Not sent">
       <RecordList
-        reading={{ data: entries, failure: undefined }}
         items={[
           ...section(
             'Refused by the server',

@@ -26,7 +26,6 @@ export function GeneratedScreen({ route }: ScreenProps<'Generated'>): ReactEleme
       footer={<Button label="See the schedule" onPress={() => openDay(today)} />}
     >
       <RecordList
-        reading={{ data: summary, failure: undefined }}
         header={
           <EmptyState
             icon={shortDays > 0 ? 'warning' : 'checkmark-circle'}
